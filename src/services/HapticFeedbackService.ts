@@ -1,0 +1,5 @@
+export type HapticEvent = 'save' | 'delete' | 'duplicate' | 'purchase';
+
+export interface HapticFeedbackService {
+  playFeedback(event: HapticEvent): void;
+}
