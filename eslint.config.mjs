@@ -117,7 +117,7 @@ export default defineConfig(
   },
   {
     files: ['*.config.js', '.prettierrc.js'],
-    languageOptions: {sourceType: 'commonjs'},
+    languageOptions: {sourceType: 'commonjs', globals: {__dirname: false}},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
   {

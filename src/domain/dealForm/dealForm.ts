@@ -1,0 +1,69 @@
+import {z} from 'zod';
+import {
+  ESTIMABLE_INPUT_KEYS,
+  type DealContent,
+  type DealInputs,
+  type InputKey,
+} from '../deal';
+import {createEntry} from '../fieldEntry';
+import {INPUT_FIELDS, INPUT_KEYS, RENOVATION_INPUT_KEYS} from '../inputFields';
+
+const formEntrySchema = z.object({
+  text: z.string(),
+  amount: z.number().nullable(),
+  /** The per-unit value from which a basis switch derived `amount`. */
+  sourceValue: z.number().optional(),
+});
+
+/** The editor's state. It is serializable, so that it can be stored as a draft. */
+export const dealFormSchema = z.object({
+  /** Null for a deal that has never been saved. */
+  dealId: z.string().nullable(),
+  name: z.string(),
+  notes: z.string(),
+  entries: z.record(z.enum(INPUT_KEYS), formEntrySchema),
+  incomeBasis: z.enum(['perUnit', 'annualTotal']),
+  expenseBasis: z.enum(['perUnit', 'annualTotal', 'percentOfIncome']),
+  showsRenovation: z.boolean(),
+  /** Inputs whose entry holds an estimate that no longer follows other fields. */
+  fixedEstimateKeys: z.array(z.enum(ESTIMABLE_INPUT_KEYS)),
+});
+
+export type DealForm = z.infer<typeof dealFormSchema>;
+export type FormEntry = z.infer<typeof formEntrySchema>;
+export type EntryBasis = DealForm['expenseBasis'];
+
+/** Returns the form of a new deal. An input that `inputs` lacks is blank. */
+export function createDealForm(inputs: Partial<DealInputs>): DealForm {
+  const entries = Object.fromEntries(
+    INPUT_KEYS.map(key => [
+      key,
+      createEntry(inputs[key], INPUT_FIELDS[key].inputType),
+    ]),
+  ) as Record<InputKey, FormEntry>;
+  return {
+    dealId: null,
+    name: '',
+    notes: '',
+    entries,
+    incomeBasis: 'perUnit',
+    expenseBasis: 'perUnit',
+    showsRenovation: RENOVATION_INPUT_KEYS.some(
+      key => inputs[key] !== undefined,
+    ),
+    fixedEstimateKeys: [],
+  };
+}
+
+export function createSavedDealForm(
+  dealId: string,
+  content: DealContent,
+): DealForm {
+  return {
+    ...createDealForm(content.inputs),
+    dealId,
+    name: content.name,
+    notes: content.notes ?? '',
+    fixedEstimateKeys: content.estimatedInputs ?? [],
+  };
+}
