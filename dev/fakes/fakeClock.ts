@@ -1,0 +1,21 @@
+/** A clock that moves only when it is set or advanced. */
+export type FakeClock = {
+  getCurrentTime(): Date;
+  setTime(time: Date | string): void;
+  advanceTime(durationMs: number): void;
+};
+
+export function createFakeClock(
+  initialTime: Date | string = '2027-01-15T12:00:00.000Z',
+): FakeClock {
+  let timeMs = new Date(initialTime).getTime();
+  return {
+    getCurrentTime: () => new Date(timeMs),
+    setTime(time) {
+      timeMs = new Date(time).getTime();
+    },
+    advanceTime(durationMs) {
+      timeMs += durationMs;
+    },
+  };
+}
