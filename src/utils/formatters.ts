@@ -70,15 +70,23 @@ function getCurrencyPrefix(currencySymbol: string): string {
 }
 
 /** Whole units: "−$105,984". An empty `currencySymbol` gives a bare amount. */
-export function formatMoney(amount: number, currencySymbol: string): string {
-  return formatNumber(amount, 0, getCurrencyPrefix(currencySymbol));
+export function formatMoney(
+  amount: number | null,
+  currencySymbol: string,
+): string {
+  return amount === null
+    ? EMPTY_FIGURE
+    : formatNumber(amount, 0, getCurrencyPrefix(currencySymbol));
 }
 
 /** "$9,500", "$543K", "$16.70M", "$1.25B", "$1.00T". */
 export function formatCompactMoney(
-  amount: number,
+  amount: number | null,
   currencySymbol: string,
 ): string {
+  if (amount === null) {
+    return EMPTY_FIGURE;
+  }
   const magnitude = Math.abs(amount);
   if (roundToDigits(magnitude, 0) < MIN_COMPACT_AMOUNT) {
     return formatMoney(amount, currencySymbol);
@@ -134,9 +142,12 @@ export function formatInputPercent(
 /** "$1,447.50", "6.45%", "30 years", "Interest-only". */
 export function formatInputValue(
   key: InputKey,
-  value: number,
+  value: number | null,
   currencySymbol: string,
 ): string {
+  if (value === null) {
+    return EMPTY_FIGURE;
+  }
   if (key === 'amortYears' && value === 0) {
     return 'Interest-only';
   }

@@ -1,0 +1,62 @@
+import {
+  COMPARISON_GROUPS,
+  type ComparisonRowDefinition,
+} from '../constants/comparisonRows';
+import type {DealInputs} from '../domain/deal';
+import {flagBestValues} from '../domain/underwriting/comparison';
+import {
+  calculateDealFigures,
+  type DealFigures,
+} from '../domain/underwriting/dealAnalysis';
+
+export type ComparisonCell = {
+  text: string;
+  /** The cause of an "n/a", or the net equity multiple. Show it with `text`. */
+  note: string | null;
+  isBest: boolean;
+};
+
+/** `cells` has one entry for each deal. Labels are unique in the table. */
+export type ComparisonRow = {label: string; cells: ComparisonCell[]};
+
+export type ComparisonGroup = {title: string; rows: ComparisonRow[]};
+
+function buildRow(
+  row: ComparisonRowDefinition,
+  deals: readonly DealFigures[],
+  currencySymbol: string,
+): ComparisonRow {
+  const bestFlags =
+    row.bestDirection &&
+    flagBestValues(
+      deals.map(row.getRankedValue ?? row.getValue),
+      row.bestDirection,
+      value => row.formatValue(value, currencySymbol),
+    );
+  return {
+    label: row.label,
+    cells: deals.map((figures, index) => ({
+      text: row.formatValue(row.getValue(figures), currencySymbol),
+      note: row.getNote?.(figures, currencySymbol) ?? null,
+      isBest: bestFlags?.[index] ?? false,
+    })),
+  };
+}
+
+/** Omits an optional row that no deal has a value for. */
+export function buildComparisonTable(
+  inputsList: readonly DealInputs[],
+  currencySymbol: string,
+): ComparisonGroup[] {
+  const deals = inputsList.map(calculateDealFigures);
+  return COMPARISON_GROUPS.map(({title, rows}) => ({
+    title,
+    rows: rows
+      .filter(
+        row =>
+          !row.isOptional ||
+          deals.some(figures => row.getValue(figures) !== null),
+      )
+      .map(row => buildRow(row, deals, currencySymbol)),
+  }));
+}
