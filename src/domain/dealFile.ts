@@ -19,7 +19,7 @@ export type InvalidDealError = {
 
 /** `unreadable` comes from reading the file, never from `parseDealFile`. */
 export type DealFileError =
-  | {cause: 'notDealFile' | 'newerVersion' | 'noDeals'}
+  | {cause: 'notDealFile' | 'damaged' | 'newerVersion' | 'noDeals'}
   | {cause: 'tooLarge' | 'unreadable'}
   | InvalidDealError;
 
@@ -71,13 +71,15 @@ export function parseDealFile(text: string): DealFileResult {
     return {ok: false, error: {cause: 'tooLarge'}};
   }
   // trim() also removes a byte order mark, which JSON.parse rejects.
-  const json = getJsonFields(parseJson(text.trim()));
-  if (json.format === DEAL_FILE_FORMAT && hasNewerSchemaVersion(json)) {
+  const json = parseJson(text.trim());
+  const isDealFile = getJsonFields(json).format === DEAL_FILE_FORMAT;
+  if (isDealFile && hasNewerSchemaVersion(json)) {
     return {ok: false, error: {cause: 'newerVersion'}};
   }
   const file = dealFileSchema.safeParse(json);
   if (!file.success) {
-    return {ok: false, error: {cause: 'notDealFile'}};
+    const isDamaged = text.includes(`"${DEAL_FILE_FORMAT}"`);
+    return {ok: false, error: {cause: isDamaged ? 'damaged' : 'notDealFile'}};
   }
   if (file.data.deals.length === 0) {
     return {ok: false, error: {cause: 'noDeals'}};

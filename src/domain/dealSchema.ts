@@ -23,9 +23,13 @@ export type DealField = keyof Deal | InputKey;
 
 type InvalidField = {ok: false; field: DealField};
 
-/** Rewrites ISO 8601's short forms as RFC 3339, which `Date` must parse. */
+/** A name is a single line, so these become one space. */
+const CONTROL_CHARACTERS = /\p{Cc}+/gu;
+
+/** Rewrites ISO 8601's other forms as the one that every `Date` parses. */
 function expandTimestamp(text: string): string {
   return text
+    .replace(' ', 'T')
     .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
     .replace(/[+-]\d\d$/, '$&00')
     .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
@@ -41,11 +45,19 @@ function fitsLength(text: string, maxLength: number): boolean {
   return text.length <= maxLength || countCodePoints(text) <= maxLength;
 }
 
+/** Stops at the first invalid element, where `z.array` would report them all. */
+function isEstimableKeyList(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every(key => ESTIMABLE_INPUT_KEYS.includes(key))
+  );
+}
+
 const dealEnvelopeSchema = z.object({
   id: z.string().min(1),
   name: z
     .string()
-    .trim()
+    .overwrite(name => name.replace(CONTROL_CHARACTERS, ' ').trim())
     .refine(name => name !== '' && fitsLength(name, MAX_NAME_LENGTH)),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -54,7 +66,7 @@ const dealEnvelopeSchema = z.object({
     .string()
     .refine(notes => fitsLength(notes, MAX_NOTES_LENGTH))
     .nullish(),
-  estimatedInputs: z.array(z.unknown()).nullish(),
+  estimatedInputs: z.custom<EstimableInputKey[]>(isEstimableKeyList).nullish(),
 });
 
 export function isValidFieldValue(
@@ -62,10 +74,6 @@ export function isValidFieldValue(
   value: unknown,
 ): value is number {
   return typeof value === 'number' && findRangeViolation(field, value) === null;
-}
-
-function isEstimableInputKey(value: unknown): value is EstimableInputKey {
-  return ESTIMABLE_INPUT_KEYS.some(key => key === value);
 }
 
 /** A plain loop: it runs for every stored deal at launch, without a JIT. */
@@ -104,14 +112,13 @@ export function parseDeal(
     return parsedInputs;
   }
 
-  const {id, name, createdAt, updatedAt, schemaVersion, notes} = envelope.data;
+  const {id, name, createdAt, updatedAt, schemaVersion} = envelope.data;
+  const {notes, estimatedInputs} = envelope.data;
   const {inputs} = parsedInputs;
   const deal: Deal = {id, name, createdAt, updatedAt, schemaVersion, inputs};
   if (notes?.trim()) {
     deal.notes = notes;
   }
-  const estimatedInputs =
-    envelope.data.estimatedInputs?.filter(isEstimableInputKey);
   if (estimatedInputs?.length) {
     deal.estimatedInputs = [...new Set(estimatedInputs)];
   }

@@ -8,8 +8,8 @@ const MINUS_VARIANTS = /[−–‑]/g;
  * Currency codes are listed, not matched as any letters, so that an unknown
  * multiplier such as "bn" or "cr" is refused instead of dropped.
  */
-const CURRENCY_MARK =
-  /^(?:us|ca?|au?|nz|hk|mx|s|r)\$|\p{Sc}|usd|cad|aud|nzd|eur|gbp|chf|jpy|inr|mxn|aed|kr\.?|zł|rs\.?/u;
+const CURRENCY_MARKS =
+  /^(?:us|ca?|au?|nz|hk|mx|s|r)\$|\p{Sc}|usd|cad|aud|nzd|eur|gbp|chf|jpy|inr|mxn|aed|kr\.?|zł|rs\.?/gu;
 
 const UNIT_SUFFIXES: Record<Exclude<NumericInputType, 'money'>, RegExp> = {
   decimal: /[%x×]$/,
@@ -76,9 +76,9 @@ function parseMagnitude(
   return literal === null ? null : Number(literal);
 }
 
-/** Removes one currency mark, unless it stands between digits. */
-function removeCurrencyMark(text: string): string {
-  return text.replace(CURRENCY_MARK, (mark: string, index: number) => {
+/** Keeps a mark between digits, so that a range such as $5-$6 is refused. */
+function removeCurrencyMarks(text: string): string {
+  return text.replace(CURRENCY_MARKS, (mark: string, index: number) => {
     const isBetweenDigits =
       /\d/.test(text.slice(0, index)) && /\d/.test(text.slice(index));
     return isBetweenDigits ? mark : '';
@@ -98,7 +98,7 @@ export function parseNumericInput(
     .replace(MINUS_VARIANTS, '-')
     .toLowerCase();
   const signedText = (
-    inputType === 'money' ? removeCurrencyMark(compactText) : compactText
+    inputType === 'money' ? removeCurrencyMarks(compactText) : compactText
   )
     // Spreadsheets write a negative number in parentheses.
     .replace(/^\((.*)\)(%?)$/, '-$1$2');

@@ -1,5 +1,12 @@
+/** Hermes provides this global, but React Native's types do not declare it. */
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
+export function encodeUtf8(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
 export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  return encodeUtf8(text).length;
 }
 
 /** Returns undefined, which no JSON text denotes, when `text` is not JSON. */

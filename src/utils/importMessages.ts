@@ -1,5 +1,6 @@
 import {
   DEAL_SCHEMA_VERSION,
+  ESTIMABLE_INPUT_KEYS,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from '../domain/deal';
@@ -14,6 +15,8 @@ import {formatCount} from './formatters';
 import {describeRange} from './rangeMessages';
 
 type ImportMessage = {title: string; message: string};
+
+const NOT_VALID_TITLE = 'Not a valid deal file';
 
 function describeFieldRule(field: DealField, currencySymbol: string): string {
   switch (field) {
@@ -31,7 +34,7 @@ function describeFieldRule(field: DealField, currencySymbol: string): string {
     case 'inputs':
       return '“inputs” must hold the deal’s figures';
     case 'estimatedInputs':
-      return '“estimatedInputs” must be a list';
+      return `“estimatedInputs” may list only ${ESTIMABLE_INPUT_KEYS.join(' and ')}`;
     default: {
       const definition = INPUT_FIELDS[field];
       return `${definition.label} must be ${describeRange(definition, currencySymbol)}`;
@@ -56,8 +59,13 @@ function describeCause(
   switch (error.cause) {
     case 'notDealFile':
       return {
-        title: 'Not a valid deal file',
+        title: NOT_VALID_TITLE,
         message: `${fileLabel} is not a deal export.`,
+      };
+    case 'damaged':
+      return {
+        title: NOT_VALID_TITLE,
+        message: `${fileLabel} is incomplete or was changed after it was exported. Ask for a new export.`,
       };
     case 'newerVersion':
       return {
