@@ -25,6 +25,7 @@ function bundlePlatform(platform: 'ios' | 'android'): void {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
+    'assets-dest': path.join(OUTPUT_DIRECTORY, `${platform}-assets`),
   });
 
   const {sources}: {sources: string[]} = JSON.parse(
