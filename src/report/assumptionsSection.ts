@@ -19,15 +19,15 @@ import {
 } from './markup';
 
 const SECTION_TITLES_BY_COLUMN: InputSectionTitle[][] = [
-  ['Property', 'Exit'],
-  ['Income', 'Expenses'],
-  ['Debt'],
+  ['Property', 'Expenses'],
+  ['Income'],
+  ['Debt', 'Exit'],
 ];
 
 const UNIT_SUFFIXES: Partial<Record<FieldUnit, string>> = {
-  moneyPerUnitMonth: ' /unit/mo',
-  moneyPerUnitYear: ' /unit/yr',
-  percentPerYear: ' /yr',
+  moneyPerUnitMonth: '/unit/mo',
+  moneyPerUnitYear: '/unit/yr',
+  percentPerYear: '/yr',
 };
 
 function renderInputRow(

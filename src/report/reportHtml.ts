@@ -29,8 +29,12 @@ export type ReportOptions = {
   platform: 'ios' | 'android';
 };
 
-/** iOS ignores this rule and takes the same margin from the PDF library's padding. */
-const ANDROID_PAGE_RULE = '@page { size: letter; margin: 36pt; }';
+/**
+ * iOS ignores `@page` and takes the same margin from the PDF library's padding.
+ * Android's printed area is taller in CSS pixels, so its footer sits lower.
+ */
+const ANDROID_STYLES =
+  '@page { size: letter; margin: 36pt; } .page { min-height: 940px; }';
 
 /** A longer name is set in smaller type, so that it takes at most two lines. */
 const MAX_FULL_SIZE_NAME_LENGTH = 40;
@@ -134,7 +138,7 @@ export function buildReportHtml(options: ReportOptions): string {
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 ${title.html}
-<style>${platform === 'android' ? ANDROID_PAGE_RULE : ''}${REPORT_STYLES}</style>
+<style>${REPORT_STYLES}${platform === 'android' ? ANDROID_STYLES : ''}</style>
 </head>
 ${body.html}
 </html>`;
