@@ -7,8 +7,11 @@ import {calculateMaxOffer, type NoOfferReason} from './maxOffer';
 
 const MIN_AMOUNT_ROUNDED_TO_THOUSANDS = 100_000;
 const LTV_DIGITS = 1;
-/** A coarser LTV is tidier, but can leave the IRR short of the target. */
-const TRIAL_LTV_DIGIT_COUNTS = [LTV_DIGITS, 2, 3];
+/**
+ * A coarser LTV is tidier, but can leave the IRR short of the target. The finest
+ * are for a target such as 12.75%, which lies on a rounding boundary.
+ */
+const TRIAL_LTV_DIGIT_COUNTS = [LTV_DIGITS, 2, 3, 4, 6, 9];
 
 export type NoLoanReason = 'cashDeal' | 'noSupportedLoan';
 
