@@ -2,6 +2,7 @@ import {
   DEAL_SCHEMA_VERSION,
   type Deal,
   type DealInputs,
+  type Targets,
 } from '../../src/domain/deal';
 import fixture from '../fixtures/deals.json';
 
@@ -41,3 +42,6 @@ export function buildDeal(overrides: DealOverrides = {}): Deal {
     inputs: buildInputs(overrides.inputs),
   };
 }
+
+/** The targets of every case in test/fixtures/deals.json. */
+export const CASE_TARGETS: Targets = {targetIrrPct: 12, targetDscr: 1.25};
