@@ -87,7 +87,7 @@ const restrictedSyntax = [
     message: 'Colour literals belong in src/constants/tokens.ts.',
   },
   {
-    selector: 'Property[key.name="fontWeight"]',
+    selector: 'Property[key.name="fontWeight"][value.value!="normal"]',
     message: 'Android ignores fontWeight on a custom font; set fontFamily.',
   },
   {

@@ -103,6 +103,8 @@ export const textStyles = {
   heading: {fontSize: 17, lineHeight: 22, weight: 'bold', maxScale: 2},
   body: {fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2},
   label: {fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2},
+  /** A table's label column stays fixed, so its text scales less. */
+  table: {fontSize: 13, lineHeight: 16, weight: 'regular', maxScale: 1.4},
   caption: {fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2},
 } satisfies Record<string, TextStyleToken>;
 

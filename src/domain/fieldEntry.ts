@@ -66,13 +66,13 @@ export function isEntryBlank(entry: FieldEntry): boolean {
   return entry.text.trim() === '';
 }
 
+/** A blank entry has no error. */
 export function findEntryError(
   field: FieldDefinition,
   entry: FieldEntry,
-  isRequired: boolean,
 ): FieldError | null {
   if (isEntryBlank(entry)) {
-    return isRequired ? 'required' : null;
+    return null;
   }
   return entry.amount === null
     ? 'unreadable'

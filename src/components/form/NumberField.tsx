@@ -1,0 +1,205 @@
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {Pressable, StyleSheet, type TextInput} from 'react-native';
+import {spacingScale} from '../../constants/tokens';
+import {formatEntryText, type FieldEntry} from '../../domain/fieldEntry';
+import type {FieldUnit, NumericInputType} from '../../domain/inputFields';
+import {
+  FIELD_UNIT_TEXTS,
+  groupDigits,
+  replaceMultiplier,
+  toggleSign,
+} from '../../utils/fieldText';
+import {AppText} from '../AppText';
+import {TextButton} from '../TextButton';
+import {useLayoutMetrics} from '../useLayoutMetrics';
+import {usePalette} from '../usePalette';
+import {AppTextInput} from './AppTextInput';
+import {FIELD_PADDING, FieldFrame} from './FieldFrame';
+import {FIELD_GAP} from './FieldGrid';
+import {useMultiplierTarget, type MultiplierSuffix} from './MultiplierContext';
+import {SIGN_BUTTON_WIDTH, SignButton} from './SignButton';
+
+/** Each callback receives `fieldKey`, so that one function serves every field. */
+type NumberFieldProps<Key> = {
+  fieldKey: Key;
+  label: string;
+  unit: FieldUnit;
+  inputType: NumericInputType;
+  entry: FieldEntry;
+  currencySymbol: string;
+  onChangeText: (fieldKey: Key, text: string) => void;
+  onBlur: (fieldKey: Key) => void;
+  isRequired?: boolean;
+  error?: string;
+  hint?: string;
+  /** Ungrouped digits, or a word. */
+  placeholder?: string;
+  isEstimate?: boolean;
+  onConfirmEstimate?: (fieldKey: Key) => void;
+  /** Focuses the input when it becomes true. */
+  requestsFocus?: boolean;
+};
+
+const MIN_HALF_WIDTH = 140;
+/** An input cannot take focus until its screen has slid into view. */
+const SCREEN_TRANSITION_MS = 500;
+
+function NumberFieldView<Key>({
+  fieldKey,
+  label,
+  unit,
+  inputType,
+  entry,
+  currencySymbol,
+  onChangeText,
+  onBlur,
+  isRequired = false,
+  error,
+  hint,
+  placeholder = '',
+  isEstimate = false,
+  onConfirmEstimate,
+  requestsFocus = false,
+}: NumberFieldProps<Key>) {
+  const palette = usePalette();
+  const {cardWidth, textScale, estimateTextWidth} = useLayoutMetrics();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [selection, setSelection] = useState<{start: number; end: number}>();
+
+  const {text, amount} = entry;
+  const isMoney = inputType === 'money';
+  const hasSignButton = unit === 'percentPerYear';
+  const prefix = isMoney ? currencySymbol : '';
+  const {suffix, spokenUnit} = FIELD_UNIT_TEXTS[unit];
+  const groupedText = amount === null ? text : groupDigits(text);
+  const groupedPlaceholder = groupDigits(placeholder);
+  const groupedAmount =
+    amount === null ? null : groupDigits(formatEntryText(amount, inputType));
+
+  useEffect(() => {
+    if (requestsFocus) {
+      const timerId = setTimeout(
+        () => inputRef.current?.focus(),
+        SCREEN_TRANSITION_MS,
+      );
+      return () => clearTimeout(timerId);
+    }
+  }, [requestsFocus]);
+
+  // A controlled selection pins the caret, so it lasts for one frame only.
+  useEffect(() => {
+    if (selection !== undefined) {
+      const frameId = requestAnimationFrame(() => setSelection(undefined));
+      return () => cancelAnimationFrame(frameId);
+    }
+  }, [selection]);
+
+  useMultiplierTarget(
+    useMemo(
+      () =>
+        isFocused && isMoney
+          ? {
+              applySuffix: (multiplier: MultiplierSuffix) =>
+                onChangeText(fieldKey, replaceMultiplier(text, multiplier)),
+            }
+          : null,
+      [isFocused, isMoney, onChangeText, fieldKey, text],
+    ),
+  );
+
+  const halfWidth = Math.floor((cardWidth - FIELD_GAP) / 2);
+  const contentWidth =
+    estimateTextWidth([groupedAmount ?? text, groupedPlaceholder], 'heading') +
+    estimateTextWidth([prefix], 'body') +
+    estimateTextWidth([suffix], 'caption') +
+    (hasSignButton ? SIGN_BUTTON_WIDTH : 0) +
+    2 * FIELD_PADDING;
+  const fitsHalfWidth =
+    halfWidth >= Math.max(contentWidth, MIN_HALF_WIDTH * textScale);
+  // On a full row that is still too narrow, the unit moves beneath the field.
+  const fitsSuffix = contentWidth <= cardWidth;
+  const restingHint = fitsSuffix ? hint : (hint ?? spokenUnit);
+  const showsParsedAmount = isFocused && isMoney && groupedAmount !== null;
+
+  return (
+    <FieldFrame
+      label={label}
+      isRequired={isRequired}
+      isFocused={isFocused}
+      isEstimate={isEstimate}
+      error={error}
+      hint={showsParsedAmount ? `${prefix}${groupedAmount}` : restingHint}
+      style={{width: fitsHalfWidth ? halfWidth : '100%'}}
+      footer={
+        onConfirmEstimate && (
+          <TextButton
+            label="Confirm"
+            accessibilityLabel={`Confirm ${label.toLowerCase()}`}
+            icon="checkmark"
+            variant="label"
+            onPress={() => onConfirmEstimate(fieldKey)}
+            style={styles.confirmButton}
+          />
+        )
+      }>
+      {hasSignButton && (
+        <SignButton
+          fieldLabel={label}
+          onPress={() => onChangeText(fieldKey, toggleSign(text))}
+        />
+      )}
+      {isMoney && (
+        <AppText aria-hidden color="secondaryText">
+          {prefix}
+        </AppText>
+      )}
+      <AppTextInput
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={[error, spokenUnit, isRequired && 'Required']
+          .filter(Boolean)
+          .join('. ')}
+        inputMode={inputType === 'integer' ? 'numeric' : 'decimal'}
+        autoCorrect={false}
+        value={isFocused ? text : groupedText}
+        placeholder={groupedPlaceholder}
+        selectTextOnFocus
+        selection={selection}
+        onFocus={() => {
+          setIsFocused(true);
+          // Ungrouping the text discards the selection of selectTextOnFocus.
+          setSelection({start: 0, end: text.length});
+        }}
+        onChangeText={typedText => {
+          setSelection(undefined);
+          onChangeText(fieldKey, typedText);
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur(fieldKey);
+        }}
+        style={isEstimate && {color: palette.secondaryText}}
+      />
+      {suffix !== '' && fitsSuffix && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={styles.suffix}>
+          <AppText variant="caption" color="secondaryText">
+            {suffix}
+          </AppText>
+        </Pressable>
+      )}
+    </FieldFrame>
+  );
+}
+
+/** Memoized, so that a keystroke renders only the edited field. */
+export const NumberField = memo(NumberFieldView) as typeof NumberFieldView;
+
+const styles = StyleSheet.create({
+  suffix: {alignSelf: 'stretch', justifyContent: 'center'},
+  confirmButton: {marginVertical: -spacingScale.md},
+});
