@@ -1,0 +1,129 @@
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {SearchField} from '../../components/SearchField';
+import {spacingScale} from '../../constants/tokens';
+import type {Deal} from '../../domain/deal';
+import {
+  MAX_UNSEARCHED_DEAL_COUNT,
+  searchDeals,
+  sortDeals,
+  type DealSortOrder,
+} from '../../domain/dealSearch';
+import {formatUpdatedDate} from '../../utils/dealSummary';
+import {DeleteDealSheet} from '../shared/DeleteDealSheet';
+import {NoMatchView} from '../shared/NoMatchView';
+import {useDealDuplication} from '../shared/useDealDuplication';
+import {useRootNavigation} from '../shared/useRootNavigation';
+import {DealNotices} from './DealNotices';
+import {DealRow} from './DealRow';
+import {SortControl} from './SortControl';
+import {useCurrentTime} from './useCurrentTime';
+
+type DealListProps = {deals: readonly Deal[]};
+
+export function DealList({deals}: DealListProps) {
+  const navigation = useRootNavigation();
+  const duplicateDeal = useDealDuplication();
+  const currentTime = useCurrentTime();
+  const listRef = useRef<FlatList<Deal>>(null);
+  const [query, setQuery] = useState('');
+  const [sortOrder, setSortOrder] = useState<DealSortOrder>('updated');
+  const [dealToDelete, setDealToDelete] = useState<Deal | null>(null);
+
+  const isSearchable = deals.length > MAX_UNSEARCHED_DEAL_COUNT;
+  // Deferred, so that the field shows a keystroke before the rows are replaced.
+  const appliedQuery = useDeferredValue(isSearchable ? query : '');
+  const appliedOrder = isSearchable ? sortOrder : 'updated';
+  const sortedDeals = useMemo(
+    () => sortDeals(deals, appliedOrder),
+    [deals, appliedOrder],
+  );
+  const listedDeals = useMemo(
+    () => searchDeals(sortedDeals, appliedQuery),
+    [sortedDeals, appliedQuery],
+  );
+
+  const openDeal = useCallback(
+    (dealId: string) => navigation.navigate('Results', {dealId}),
+    [navigation],
+  );
+
+  function scrollToTop() {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
+
+  return (
+    <>
+      {isSearchable && (
+        <View style={styles.controls}>
+          <SearchField
+            query={query}
+            onChange={nextQuery => {
+              setQuery(nextQuery);
+              scrollToTop();
+            }}
+          />
+          <SortControl
+            order={sortOrder}
+            onChange={nextOrder => {
+              setSortOrder(nextOrder);
+              scrollToTop();
+            }}
+          />
+        </View>
+      )}
+      {listedDeals.length === 0 ? (
+        <NoMatchView query={appliedQuery} />
+      ) : (
+        <FlatList
+          ref={listRef}
+          data={listedDeals}
+          keyExtractor={deal => deal.id}
+          initialNumToRender={6}
+          maxToRenderPerBatch={6}
+          windowSize={5}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.list,
+            !isSearchable && styles.topMargin,
+          ]}
+          ListHeaderComponent={DealNotices}
+          ListFooterComponent={
+            <AppText variant="caption" color="secondaryText" align="center">
+              Swipe left to delete. Press and hold to duplicate.
+            </AppText>
+          }
+          renderItem={({item: deal}) => (
+            <DealRow
+              deal={deal}
+              updatedDate={formatUpdatedDate(deal.updatedAt, currentTime)}
+              onOpen={openDeal}
+              onDuplicate={duplicateDeal}
+              onDelete={setDealToDelete}
+            />
+          )}
+        />
+      )}
+      {dealToDelete && (
+        <DeleteDealSheet
+          deal={dealToDelete}
+          onClose={() => setDealToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    paddingHorizontal: spacingScale.lg,
+    paddingVertical: spacingScale.md,
+  },
+  list: {paddingHorizontal: spacingScale.lg, paddingBottom: spacingScale.lg},
+  topMargin: {paddingTop: spacingScale.lg},
+});

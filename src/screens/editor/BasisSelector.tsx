@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {AppText} from '../../components/AppText';
+import {
+  SegmentedControl,
+  type SegmentOption,
+} from '../../components/SegmentedControl';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import type {DealForm, EntryBasis} from '../../domain/dealForm/dealForm';
+import type {BasisGroup} from '../../domain/dealForm/entryBasis';
+import {switchBasis} from '../../domain/dealForm/formUpdates';
+
+type BasisSelectorProps = {
+  group: BasisGroup;
+  form: DealForm;
+  onChange: (form: DealForm) => void;
+};
+
+const AMOUNT_OPTIONS: SegmentOption<EntryBasis>[] = [
+  {value: 'perUnit', label: 'Per unit'},
+  {value: 'annualTotal', label: 'Annual total'},
+];
+
+const SELECTORS = {
+  incomeBasis: {
+    label: 'Income basis',
+    options: AMOUNT_OPTIONS,
+    refusal: 'To convert, enter the units and valid amounts first.',
+  },
+  expenseBasis: {
+    label: 'Expense basis',
+    options: [
+      ...AMOUNT_OPTIONS,
+      {value: 'percentOfIncome', label: '% of income'},
+    ],
+    refusal: 'To convert, enter the units, the rent and valid amounts first.',
+  },
+} satisfies Record<
+  BasisGroup,
+  {label: string; options: SegmentOption<EntryBasis>[]; refusal: string}
+>;
+
+export function BasisSelector({group, form, onChange}: BasisSelectorProps) {
+  const {label, options, refusal} = SELECTORS[group];
+  const [refusedBasis, setRefusedBasis] = useState<EntryBasis | null>(null);
+  const isRefused =
+    refusedBasis !== null && switchBasis(form, group, refusedBasis) === null;
+  useAnnouncement(isRefused ? refusal : null);
+
+  function selectBasis(basis: EntryBasis) {
+    const nextForm =
+      basis === form[group] ? form : switchBasis(form, group, basis);
+    setRefusedBasis(nextForm === null ? basis : null);
+    if (nextForm !== null) {
+      onChange(nextForm);
+    }
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={label}
+        options={options}
+        selectedValue={form[group]}
+        onSelect={selectBasis}
+      />
+      {isRefused && (
+        <AppText variant="caption" color="loss">
+          {refusal}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import {useMemo} from 'react';
+import {Keyboard} from 'react-native';
+import {useDebounce} from 'use-debounce';
+import {ActionButton} from '../../components/ActionButton';
+import {FormScrollView} from '../../components/form/FormScrollView';
+import {HeaderButton} from '../../components/HeaderButton';
+import {NavigationHeader} from '../../components/NavigationHeader';
+import {NoticeCard} from '../../components/NoticeCard';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useSettings} from '../../contexts/SettingsContext';
+import type {DealInputs} from '../../domain/deal';
+import {fixEstimates} from '../../domain/dealForm/formUpdates';
+import {analyzeDeal} from '../../domain/underwriting/dealAnalysis';
+import type {RootScreenProps} from '../../types/navigation';
+import {DiscardGuard} from '../shared/DiscardGuard';
+import {useDealSaving} from '../shared/useDealSaving';
+import {useProGate} from '../shared/useProGate';
+import {EditorSections} from './EditorSections';
+import {describeFormProblem} from './formStatus';
+import {SummaryStrip} from './SummaryStrip';
+import {useDealForm} from './useDealForm';
+import {useDraftPersistence} from './useDraftPersistence';
+
+const RECALCULATION_DELAY_MS = 150;
+
+const COMPS_NOTICE = {
+  title: 'Started from your comps',
+  message: 'Their averages are filled in. Add the price and the units.',
+};
+
+/** Follows valid `inputs` after a delay, and becomes null with them at once. */
+function useDebouncedAnalysis(inputs: DealInputs | null) {
+  const {targets} = useSettings();
+  const [debouncedInputs] = useDebounce(inputs, RECALCULATION_DELAY_MS);
+  const analysis = useMemo(
+    () => debouncedInputs && analyzeDeal(debouncedInputs, targets),
+    [debouncedInputs, targets],
+  );
+  return inputs && analysis;
+}
+
+export function DealEditorScreen({
+  navigation,
+  route: {params},
+}: RootScreenProps<'DealEditor'>) {
+  const formState = useDealForm(params);
+  const {form, setForm, evaluation, hasUnsavedChanges} = formState;
+  const {content} = evaluation;
+  const analysis = useDebouncedAnalysis(content?.inputs ?? null);
+  const {isSaving, saveContent} = useDealSaving();
+  const runWithPro = useProGate();
+  const releaseDraft = useDraftPersistence(
+    params.draftId,
+    hasUnsavedChanges ? form : null,
+  );
+
+  function viewResults() {
+    if (content !== null) {
+      Keyboard.dismiss();
+      setForm(fixEstimates);
+      navigation.navigate('UnsavedResults', {dealId: form.dealId, content});
+    }
+  }
+
+  function openCompPicker() {
+    Keyboard.dismiss();
+    runWithPro('comps', () =>
+      navigation.navigate('CompPicker', {hasUnsavedInput: hasUnsavedChanges}),
+    );
+  }
+
+  const saveAction = {
+    label: 'Save',
+    isBusy: isSaving,
+    onPress: () => content && saveContent(content, form.dealId),
+  };
+  const viewAction = {label: 'View results', onPress: viewResults};
+  const [mainAction, secondaryAction] = params.isCalculateOnly
+    ? [viewAction, saveAction]
+    : [saveAction, viewAction];
+  const savingTitle = form.dealId === null ? 'New deal' : 'Edit deal';
+
+  return (
+    <ScreenLayout
+      header={
+        <NavigationHeader
+          title={params.isCalculateOnly ? 'Calculator' : savingTitle}
+          backLabel="Cancel"
+          actions={
+            <HeaderButton {...mainAction} isProminent isDisabled={!content} />
+          }>
+          <SummaryStrip
+            analysis={analysis}
+            problem={describeFormProblem(form, evaluation)}
+            onPress={viewResults}
+          />
+        </NavigationHeader>
+      }>
+      <FormScrollView>
+        {params.request?.type === 'startFromComps' && (
+          <NoticeCard notices={[COMPS_NOTICE]} tone="accent" icon="copy" />
+        )}
+        <EditorSections
+          formState={formState}
+          analysis={analysis}
+          onUseComps={openCompPicker}
+        />
+        <ActionButton
+          {...secondaryAction}
+          variant="secondary"
+          isDisabled={!content}
+        />
+      </FormScrollView>
+      <DiscardGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        onLeave={releaseDraft}
+      />
+    </ScreenLayout>
+  );
+}

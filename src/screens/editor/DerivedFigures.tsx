@@ -1,0 +1,69 @@
+import {Fragment, memo} from 'react';
+import {AppText} from '../../components/AppText';
+import {InsetNote} from '../../components/InsetNote';
+import type {InputSectionTitle} from '../../domain/inputFields';
+import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
+import {EMPTY_FIGURE, formatCapRate, formatMoney} from '../../utils/formatters';
+
+type DerivedFiguresProps = {
+  section: InputSectionTitle;
+  analysis: DealAnalysis | null;
+  currencySymbol: string;
+};
+
+type DerivedFigure = {
+  label: string;
+  format: (analysis: DealAnalysis, currencySymbol: string) => string;
+};
+
+function defineMoneyFigure(
+  label: string,
+  getAmount: (analysis: DealAnalysis) => number,
+): DerivedFigure {
+  return {
+    label,
+    format: (analysis, symbol) => formatMoney(getAmount(analysis), symbol),
+  };
+}
+
+const SECTION_FIGURES: Record<InputSectionTitle, DerivedFigure[]> = {
+  Property: [
+    defineMoneyFigure('Price per unit', ({metrics}) => metrics.pricePerUnit),
+  ],
+  Income: [
+    defineMoneyFigure('Year 1 income', ({results}) => results.years[0].egi),
+  ],
+  Expenses: [
+    defineMoneyFigure('Year 1 NOI', ({results}) => results.years[0].noi),
+    {
+      label: 'cap rate',
+      format: ({metrics}) => formatCapRate(metrics.goingInCapRate),
+    },
+  ],
+  Debt: [
+    defineMoneyFigure('Loan', ({results}) => results.loanAmount),
+    defineMoneyFigure('equity', ({results}) => results.equity),
+  ],
+  Exit: [defineMoneyFigure('Sale price', ({results}) => results.salePrice)],
+};
+
+/** Always rendered, so that the fields do not move while the user types. */
+export const DerivedFigures = memo(function DerivedFigures({
+  section,
+  analysis,
+  currencySymbol,
+}: DerivedFiguresProps) {
+  return (
+    <InsetNote>
+      {SECTION_FIGURES[section].map(({label, format}, index) => (
+        <Fragment key={label}>
+          {index > 0 && ' · '}
+          {label}{' '}
+          <AppText variant="label" weight="semiBold">
+            {analysis ? format(analysis, currencySymbol) : EMPTY_FIGURE}
+          </AppText>
+        </Fragment>
+      ))}
+    </InsetNote>
+  );
+});

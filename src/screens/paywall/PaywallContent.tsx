@@ -1,0 +1,61 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {PageScrollView} from '../../components/PageScrollView';
+import {TextButton} from '../../components/TextButton';
+import {spacingScale} from '../../constants/tokens';
+import {useRootNavigation} from '../shared/useRootNavigation';
+import {useStoreCall} from '../shared/useStoreCall';
+import {ProFeatureList} from './ProFeatureList';
+import {PurchasePanel} from './PurchasePanel';
+import {SubscriptionPanel} from './SubscriptionPanel';
+
+type PaywallContentProps = {isSubscriber: boolean; freeAction?: ReactNode};
+
+/** The Paywall's body, which the Compare tab also shows to a free user. */
+export function PaywallContent({
+  isSubscriber,
+  freeAction,
+}: PaywallContentProps) {
+  const navigation = useRootNavigation();
+  const storeCall = useStoreCall();
+  const {runningCallName} = storeCall;
+  return (
+    <PageScrollView>
+      <ProFeatureList />
+      {isSubscriber ? (
+        <SubscriptionPanel notice={storeCall.notice} />
+      ) : (
+        <PurchasePanel storeCall={storeCall} freeAction={freeAction} />
+      )}
+      <View style={styles.links}>
+        <TextButton
+          label="Restore"
+          variant="label"
+          isBusy={runningCallName === 'restore'}
+          isDisabled={runningCallName === 'purchase'}
+          onPress={storeCall.restorePurchases}
+        />
+        <TextButton
+          label="Terms"
+          variant="label"
+          onPress={() => navigation.navigate('Legal', {page: 'terms'})}
+        />
+        <TextButton
+          label="Privacy"
+          variant="label"
+          onPress={() => navigation.navigate('Legal', {page: 'privacy'})}
+        />
+      </View>
+    </PageScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacingScale.xl,
+    marginVertical: -spacingScale.sm,
+  },
+});

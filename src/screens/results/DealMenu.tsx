@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {BottomSheet} from '../../components/BottomSheet';
+import {HeaderButton} from '../../components/HeaderButton';
+import {spacingScale} from '../../constants/tokens';
+import type {Deal} from '../../domain/deal';
+import {DeleteDealSheet} from '../shared/DeleteDealSheet';
+import {useDealDuplication} from '../shared/useDealDuplication';
+import {useRootNavigation} from '../shared/useRootNavigation';
+
+type DealMenuProps = {deal: Deal};
+
+/** Duplicate and Delete, for people who do not find the list's gestures. */
+export function DealMenu({deal}: DealMenuProps) {
+  const navigation = useRootNavigation();
+  const duplicateDeal = useDealDuplication();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  function duplicateAndOpen() {
+    closeSheet();
+    duplicateDeal(deal.id, copy =>
+      navigation.replace('Results', {dealId: copy.id}),
+    );
+  }
+
+  return (
+    <>
+      <HeaderButton
+        label="More"
+        icon="ellipsis-horizontal"
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <BottomSheet title={deal.name} onClose={closeSheet}>
+          <View style={styles.actions}>
+            <ActionButton
+              label="Duplicate"
+              icon="copy-outline"
+              variant="secondary"
+              onPress={duplicateAndOpen}
+            />
+            <ActionButton
+              label="Delete"
+              icon="trash-outline"
+              variant="secondary"
+              onPress={() => setOpenSheet('delete')}
+            />
+          </View>
+        </BottomSheet>
+      )}
+      {openSheet === 'delete' && (
+        <DeleteDealSheet
+          deal={deal}
+          onClose={closeSheet}
+          onDeleted={() => navigation.goBack()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {gap: spacingScale.sm},
+});

@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {ActionButton} from '../../components/ActionButton';
+import {BottomSheet} from '../../components/BottomSheet';
+import {ButtonRow} from '../../components/ButtonRow';
+import {showToast} from '../../components/ToastHost';
+import {useServices} from '../../contexts/ServicesContext';
+import type {Deal} from '../../domain/deal';
+import {serializeDealFile} from '../../domain/dealFile';
+import {buildFileBaseName} from '../../utils/fileName';
+
+export function showExportFailure(): void {
+  showToast('error', "Couldn't export");
+}
+
+/** The caller renders `notesSheet`, which asks whether the file includes notes. */
+export function useDealFileExport(deals: readonly Deal[], name: string) {
+  const {files} = useServices();
+  const [isAskingAboutNotes, setIsAskingAboutNotes] = useState(false);
+
+  async function shareFile(includeNotes: boolean) {
+    try {
+      await files.shareDealFile({
+        baseName: buildFileBaseName(name),
+        text: serializeDealFile(deals, {includeNotes}),
+      });
+    } catch {
+      showExportFailure();
+    }
+    // iOS presents the share sheet from this sheet, and would close both together.
+    setIsAskingAboutNotes(false);
+  }
+
+  function exportFile() {
+    if (deals.some(deal => deal.notes !== undefined)) {
+      setIsAskingAboutNotes(true);
+    } else {
+      shareFile(false);
+    }
+  }
+
+  const notesSheet = isAskingAboutNotes && (
+    <BottomSheet
+      title="Include your notes?"
+      message="Anyone who opens the file can read them."
+      onClose={() => setIsAskingAboutNotes(false)}>
+      <ButtonRow>
+        <ActionButton
+          label="Without notes"
+          variant="secondary"
+          onPress={() => shareFile(false)}
+        />
+        <ActionButton
+          label="Include notes"
+          variant="secondary"
+          onPress={() => shareFile(true)}
+        />
+      </ButtonRow>
+    </BottomSheet>
+  );
+
+  return {exportFile, notesSheet};
+}
