@@ -20,7 +20,7 @@ export const METHOD_TOPICS: MethodTopic[] = [
   {
     title: 'Renovation premium',
     paragraphs: [
-      'The premium is the extra monthly rent per unit, averaged over all units, in today’s money. It phases in evenly over the renovation period: with two years, you earn 25% of it in Year 1, 75% in Year 2 and all of it from Year 3.',
+      "The premium is the extra monthly rent per unit, averaged over all units, in today's money. It phases in evenly over the renovation period: with two years, you earn 25% of it in Year 1, 75% in Year 2 and all of it from Year 3.",
       'The work is paid from the capex budget at closing. In-place NOI is Year 1 NOI without the premium, because buyers and lenders do not count rent that is not yet earned.',
     ],
   },

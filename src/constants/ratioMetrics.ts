@@ -40,7 +40,7 @@ export const RATIO_METRICS = {
   expenseRatioY1: {
     label: 'Expense ratio',
     explanation:
-      'The share of the first year’s collected income that goes to running the property.',
+      "The share of the first year's collected income that goes to running the property.",
     formula: 'Year 1 operating expenses ÷ effective gross income',
     getValue: ({metrics}) => metrics.expenseRatioY1,
     formatValue: value => formatPercent(value),
@@ -62,7 +62,7 @@ export const RATIO_METRICS = {
   lenderDscr: {
     label: 'Lender DSCR',
     explanation:
-      'Coverage as a lender tests it: today’s income after reserves, against a payment that includes principal.',
+      "Coverage as a lender tests it: today's income after reserves, against a payment that includes principal.",
     formula:
       '(In-place NOI − capex reserve) ÷ a year of amortizing payments (over 30 years for an interest-only loan)',
     getValue: ({metrics}) => metrics.lenderDscr,

@@ -138,7 +138,7 @@ export const RETURN_METRICS = {
   dscrY1: {
     label: 'DSCR Y1',
     explanation:
-      'How many times the first year’s income covers that year’s loan payments.',
+      "How many times the first year's income covers that year's loan payments.",
     formula: 'Year 1 NOI ÷ Year 1 debt service',
     getValue: ({results}) => results.dscrY1,
     formatValue: formatMultiple,
@@ -149,7 +149,7 @@ export const RETURN_METRICS = {
   affoYieldY1: {
     label: 'AFFO yield Y1',
     explanation:
-      'The first year’s return on your equity, counting loan principal repaid as yours.',
+      "The first year's return on your equity, counting loan principal repaid as yours.",
     formula: 'Year 1 (NOI − interest − capex reserve) ÷ equity',
     getValue: ({results}) => results.affoYieldY1,
     formatValue: value => formatPercent(value),

@@ -32,7 +32,7 @@ function describeFieldRule(field: DealField, currencySymbol: string): string {
     case 'schemaVersion':
       return `“schemaVersion” must be ${DEAL_SCHEMA_VERSION}`;
     case 'inputs':
-      return '“inputs” must hold the deal’s figures';
+      return "“inputs” must hold the deal's figures";
     case 'estimatedInputs':
       return `“estimatedInputs” may list only ${ESTIMABLE_INPUT_KEYS.join(' and ')}`;
     default: {
@@ -84,7 +84,7 @@ function describeCause(
       };
     case 'unreadable':
       return {
-        title: 'Couldn’t read this file',
+        title: "Couldn't read this file",
         message: `${fileLabel} could not be opened. Save it to this phone and try again.`,
       };
     case 'invalidDeal':

@@ -1,17 +1,14 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {usePalette} from '../../components/usePalette';
 import {cornerRadius, spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {Deal} from '../../domain/deal';
 import {describeStanding} from '../shared/TargetBadge';
 import {DealRowContent, summarizeDeal} from './DealRowContent';
+import {DeleteAction} from './DeleteAction';
 
 type DealRowProps = {
   deal: Deal;
@@ -27,7 +24,7 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 /**
- * Both pressables are gesture-handler's: inside the swipeable's gesture
+ * The pressable is gesture-handler's: inside the swipeable's gesture
  * detector, React Native's also fires `onPress` after a long press.
  */
 export const DealRow = memo(function DealRow({
@@ -47,35 +44,19 @@ export const DealRow = memo(function DealRow({
     updatedDate,
   ].join(', ');
 
-  function renderDeleteAction(swipeable: SwipeableMethods) {
-    return (
-      <Pressable
-        // Screen readers use the row's own Delete action.
-        aria-hidden
-        accessible={false}
-        onPress={() => {
-          swipeable.close();
-          onDelete(deal);
-        }}
-        style={({pressed}) => [
-          styles.deleteAction,
-          {backgroundColor: palette.loss, opacity: pressed ? 0.6 : 1},
-        ]}>
-        <Icon name="trash-outline" color="onAccent" size={22} />
-        <AppText variant="label" weight="semiBold" color="onAccent">
-          Delete
-        </AppText>
-      </Pressable>
-    );
-  }
-
   return (
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={styles.swipeable}
-      renderRightActions={(_progress, _translation, swipeable) =>
-        renderDeleteAction(swipeable)
-      }>
+      renderRightActions={(progress, _translation, swipeable) => (
+        <DeleteAction
+          progress={progress}
+          onPress={() => {
+            swipeable.close();
+            onDelete(deal);
+          }}
+        />
+      )}>
       <Pressable
         role="button"
         aria-label={spokenSummary}
@@ -109,14 +90,5 @@ const styles = StyleSheet.create({
     padding: spacingScale.lg,
     borderRadius: cornerRadius.card,
     borderWidth: 1,
-  },
-  deleteAction: {
-    minWidth: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacingScale.xs,
-    marginLeft: spacingScale.sm,
-    paddingHorizontal: spacingScale.md,
-    borderRadius: cornerRadius.card,
   },
 });

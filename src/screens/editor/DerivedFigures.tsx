@@ -4,6 +4,10 @@ import {InsetNote} from '../../components/InsetNote';
 import type {InputSectionTitle} from '../../domain/inputFields';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
 import {EMPTY_FIGURE, formatCapRate, formatMoney} from '../../utils/formatters';
+import {
+  calculateShownAmounts,
+  type ShownAmounts,
+} from '../../utils/shownAmounts';
 
 type DerivedFiguresProps = {
   section: InputSectionTitle;
@@ -16,35 +20,38 @@ type DerivedFigure = {
   format: (analysis: DealAnalysis, currencySymbol: string) => string;
 };
 
+/** The amount is rounded as on Results, whose rows add up. */
 function defineMoneyFigure(
   label: string,
-  getAmount: (analysis: DealAnalysis) => number,
+  getAmount: (shown: ShownAmounts) => number,
 ): DerivedFigure {
   return {
     label,
-    format: (analysis, symbol) => formatMoney(getAmount(analysis), symbol),
+    format: (analysis, symbol) =>
+      formatMoney(getAmount(calculateShownAmounts(analysis)), symbol),
   };
 }
 
 const SECTION_FIGURES: Record<InputSectionTitle, DerivedFigure[]> = {
   Property: [
-    defineMoneyFigure('Price per unit', ({metrics}) => metrics.pricePerUnit),
+    {
+      label: 'Price per unit',
+      format: ({metrics}, symbol) => formatMoney(metrics.pricePerUnit, symbol),
+    },
   ],
-  Income: [
-    defineMoneyFigure('Year 1 income', ({results}) => results.years[0].egi),
-  ],
+  Income: [defineMoneyFigure('Year 1 income', shown => shown.years[0].egi)],
   Expenses: [
-    defineMoneyFigure('Year 1 NOI', ({results}) => results.years[0].noi),
+    defineMoneyFigure('Year 1 NOI', shown => shown.years[0].noi),
     {
       label: 'cap rate',
       format: ({metrics}) => formatCapRate(metrics.goingInCapRate),
     },
   ],
   Debt: [
-    defineMoneyFigure('Loan', ({results}) => results.loanAmount),
-    defineMoneyFigure('equity', ({results}) => results.equity),
+    defineMoneyFigure('Loan', shown => shown.loanAmount),
+    defineMoneyFigure('equity', shown => shown.equity),
   ],
-  Exit: [defineMoneyFigure('Sale price', ({results}) => results.salePrice)],
+  Exit: [defineMoneyFigure('Sale price', shown => shown.salePrice)],
 };
 
 /** Always rendered, so that the fields do not move while the user types. */
