@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import {DesktopPreview} from './browser/DesktopPreview';
+import {emulateFontScale} from './browser/fontScale';
 import './browser/preview.css';
 import {createPreviewServices} from './browser/previewServices';
 
@@ -12,7 +13,11 @@ const root = createRoot(document.getElementById('root')!);
 if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
   root.render(<DesktopPreview />);
 } else {
-  const services = createPreviewServices(new URLSearchParams(location.search));
+  const query = new URLSearchParams(location.search);
+  if (query.has('fontScale')) {
+    emulateFontScale(Number(query.get('fontScale')));
+  }
+  const services = createPreviewServices(query);
   window.previewServices = services;
   root.render(<App services={services} />);
 }
