@@ -147,6 +147,13 @@ describe('Info.plist', () => {
     );
   });
 
+  test('has a light status bar at launch, and then lets the root view controller set it', () => {
+    expect(info).toMatchObject({
+      UIStatusBarStyle: 'UIStatusBarStyleLightContent',
+      UIViewControllerBasedStatusBarAppearance: true,
+    });
+  });
+
   test('opens copies of JSON files', () => {
     expect(info).toMatchObject({
       CFBundleDocumentTypes: [
