@@ -1,4 +1,4 @@
-import {StatusBar, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -16,7 +16,6 @@ export function App({services}: AppProps) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <StatusBar barStyle="light-content" />
           {/* The stores outlive a crash, so that an open editor's input is kept. */}
           <AppProviders services={services}>
             <RootErrorBoundary>

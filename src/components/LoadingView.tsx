@@ -9,7 +9,11 @@ export function LoadingView({label}: LoadingViewProps) {
   const palette = usePalette();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={label} color={palette.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={label}
+        color={palette.accent}
+      />
       <AppText aria-hidden color="secondaryText" align="center">
         {label}
       </AppText>

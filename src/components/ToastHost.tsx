@@ -1,4 +1,4 @@
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {cornerRadius, spacingScale} from '../constants/tokens';
@@ -16,6 +16,8 @@ const VISIBLE_DURATION_MS: Record<ToastType, number> = {
 const BOTTOM_OFFSET = 136;
 
 export function showToast(type: ToastType, title: string, message?: string) {
+  // On Android the keyboard would cover the toast.
+  Keyboard.dismiss();
   Toast.show({
     type,
     text1: title,
