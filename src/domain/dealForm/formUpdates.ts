@@ -69,6 +69,18 @@ export function normalizeField(form: DealForm, key: InputKey): DealForm {
   return replaceEntry(form, key, entry);
 }
 
+/**
+ * Formats the field that had focus when `form` was stored. The draft of a
+ * deleted deal becomes a new deal.
+ */
+export function resumeDraftForm(
+  form: DealForm,
+  isDealDeleted: boolean,
+): DealForm {
+  const dealId = isDealDeleted ? null : form.dealId;
+  return INPUT_KEYS.reduce(normalizeField, {...form, dealId});
+}
+
 /** Replaces the fields of `inputs`, as if the user had typed them. */
 export function setInputValues(
   form: DealForm,
@@ -115,15 +127,15 @@ export function switchBasis(
   let nextForm: DealForm = {...form, [group]: basis};
   for (const key of BASIS_INPUT_KEYS[group]) {
     const entry = form.entries[key];
-    // Blank and 0 are the same in every basis.
-    if (isEntryBlank(entry) || entry.amount === 0) {
+    if (isEntryBlank(entry)) {
       continue;
     }
     const convertedEntry = createValueEntry(nextForm, key, values);
-    if (convertedEntry === null) {
+    // 0 is the same in every basis, so it needs no conversion.
+    if (convertedEntry === null && entry.amount !== 0) {
       return null;
     }
-    nextForm = replaceEntry(nextForm, key, convertedEntry);
+    nextForm = replaceEntry(nextForm, key, convertedEntry ?? entry);
   }
   return nextForm;
 }

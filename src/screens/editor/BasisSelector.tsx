@@ -39,11 +39,18 @@ const SELECTORS = {
   {label: string; options: SegmentOption<EntryBasis>[]; refusal: string}
 >;
 
+const NO_INCOME_REFUSAL =
+  'At 100% vacancy there is no income to take a percentage of.';
+
 export function BasisSelector({group, form, onChange}: BasisSelectorProps) {
-  const {label, options, refusal} = SELECTORS[group];
+  const {label, options} = SELECTORS[group];
   const [refusedBasis, setRefusedBasis] = useState<EntryBasis | null>(null);
   const isRefused =
     refusedBasis !== null && switchBasis(form, group, refusedBasis) === null;
+  const lacksIncome =
+    refusedBasis === 'percentOfIncome' &&
+    form.entries.vacancyPct.amount === 100;
+  const refusal = lacksIncome ? NO_INCOME_REFUSAL : SELECTORS[group].refusal;
   useAnnouncement(isRefused ? refusal : null);
 
   function selectBasis(basis: EntryBasis) {

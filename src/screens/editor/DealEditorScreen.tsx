@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDebounce} from 'use-debounce';
 import {ActionButton} from '../../components/ActionButton';
 import {FormScrollView} from '../../components/form/FormScrollView';
@@ -96,21 +96,26 @@ export function DealEditorScreen({
           />
         </NavigationHeader>
       }>
-      <FormScrollView>
-        {params.request?.type === 'startFromComps' && (
-          <NoticeCard notices={[COMPS_NOTICE]} tone="accent" icon="copy" />
-        )}
-        <EditorSections
-          formState={formState}
-          analysis={analysis}
-          onUseComps={openCompPicker}
-        />
-        <ActionButton
-          {...secondaryAction}
-          variant="secondary"
-          isDisabled={!content}
-        />
-      </FormScrollView>
+      {/* Text typed during the write would be lost when the editor closes. */}
+      <View
+        collapsable={false}
+        style={[styles.form, isSaving && styles.locked]}>
+        <FormScrollView>
+          {params.request?.type === 'startFromComps' && (
+            <NoticeCard notices={[COMPS_NOTICE]} tone="accent" icon="copy" />
+          )}
+          <EditorSections
+            formState={formState}
+            analysis={analysis}
+            onUseComps={openCompPicker}
+          />
+          <ActionButton
+            {...secondaryAction}
+            variant="secondary"
+            isDisabled={!content}
+          />
+        </FormScrollView>
+      </View>
       <DiscardGuard
         hasUnsavedChanges={hasUnsavedChanges}
         onLeave={releaseDraft}
@@ -118,3 +123,8 @@ export function DealEditorScreen({
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  form: {flex: 1},
+  locked: {pointerEvents: 'none'},
+});

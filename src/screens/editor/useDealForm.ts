@@ -10,7 +10,10 @@ import {
   evaluateDealForm,
   getFormSignature,
 } from '../../domain/dealForm/formEvaluation';
-import {setInputValues} from '../../domain/dealForm/formUpdates';
+import {
+  resumeDraftForm,
+  setInputValues,
+} from '../../domain/dealForm/formUpdates';
 import type {InputKey} from '../../domain/deal';
 import {STANDARD_ASSUMPTIONS} from '../../domain/settings';
 import type {EditorRequest, RootRouteParams} from '../../types/navigation';
@@ -21,7 +24,7 @@ export function useDealForm({
   draftId,
   request,
 }: RootRouteParams['DealEditor']) {
-  const {deals} = useDeals();
+  const {status, deals} = useDeals();
   const {defaults} = useSettings();
   const draftForm = useDrafts().find(draft => draft.id === draftId)?.form;
   const defaultInputs = {...STANDARD_ASSUMPTIONS, ...defaults};
@@ -33,7 +36,10 @@ export function useDealForm({
       ? createSavedDealForm(deal.id, deal)
       : createDealForm(defaultInputs);
   });
-  const [form, setForm] = useState(draftForm ?? baselineForm);
+  const [form, setForm] = useState(() => {
+    const isDealDeleted = status === 'ready' && baselineForm.dealId === null;
+    return draftForm ? resumeDraftForm(draftForm, isDealDeleted) : baselineForm;
+  });
   const [focusRequestKey, setFocusRequestKey] = useState<InputKey | null>(null);
 
   const [appliedRequest, setAppliedRequest] = useState<EditorRequest>();

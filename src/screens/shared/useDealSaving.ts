@@ -7,18 +7,24 @@ import {useExclusiveTask} from './useExclusiveTask';
 import {useRootNavigation} from './useRootNavigation';
 import {useWriteFailureReporter} from './useWriteFailureReporter';
 
-/** Replaces the topmost editor, and the screens above it, with the deal's Results. */
-function buildShowResultsAction(state: NavigationState, dealId: string) {
-  const editorIndex = state.routes
-    .map(({name}) => name)
-    .lastIndexOf('DealEditor');
+/**
+ * Replaces the editor at `editorIndex`, and the screens that it opened, with the
+ * deal's Results. A file that another app opened during the write stays on top.
+ */
+function buildShowResultsAction(
+  state: NavigationState,
+  editorIndex: number,
+  dealId: string,
+) {
   const lowerRoutes = state.routes.slice(0, editorIndex);
   const {name, params} = lowerRoutes[editorIndex - 1];
   const returnsToResults =
     name === 'Results' && (params as {dealId: string}).dealId === dealId;
-  const routes = returnsToResults
-    ? lowerRoutes
-    : [...lowerRoutes, {name: 'Results', params: {dealId}}];
+  const routes = [
+    ...lowerRoutes,
+    ...(returnsToResults ? [] : [{name: 'Results', params: {dealId}}]),
+    ...state.routes.slice(editorIndex).filter(route => route.name === 'Import'),
+  ];
   return CommonActions.reset({
     ...state,
     routes,
@@ -30,9 +36,17 @@ function buildShowResultsAction(state: NavigationState, dealId: string) {
 export function useDealSaving() {
   const navigation = useRootNavigation();
   const {haptics} = useServices();
-  const {saveDeal} = useDealActions();
+  const {loadDeals, saveDeal} = useDealActions();
   const reportWriteFailure = useWriteFailureReporter();
   const {isRunning, runTask} = useExclusiveTask();
+
+  function showResults(editorKey: string | undefined, dealId: string): void {
+    const state = navigation.getState();
+    const editorIndex = state.routes.findIndex(({key}) => key === editorKey);
+    if (editorIndex !== -1) {
+      navigation.dispatch(buildShowResultsAction(state, editorIndex, dealId));
+    }
+  }
 
   function saveContent(content: DealContent, dealId: string | null): void {
     // The screen stays on show, and takes taps, while it slides away.
@@ -40,7 +54,13 @@ export function useDealSaving() {
       return;
     }
     Keyboard.dismiss();
+    const editorKey = navigation
+      .getState()
+      .routes.filter(({name}) => name === 'DealEditor')
+      .pop()?.key;
     runTask(async () => {
+      // After a read error, the list's Retry is reachable only by discarding.
+      await loadDeals();
       const result = await saveDeal(content, dealId);
       if (!result.ok) {
         reportWriteFailure("Couldn't save", result.failure, () =>
@@ -49,11 +69,7 @@ export function useDealSaving() {
         return;
       }
       haptics.playFeedback('save');
-      if (navigation.isFocused()) {
-        navigation.dispatch(state =>
-          buildShowResultsAction(state, result.deal.id),
-        );
-      }
+      showResults(editorKey, result.deal.id);
     });
   }
 
