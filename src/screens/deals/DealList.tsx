@@ -18,22 +18,26 @@ import {useRootNavigation} from '../shared/useRootNavigation';
 import {DealNotices} from './DealNotices';
 import {DealRow} from './DealRow';
 import {SortControl} from './SortControl';
-import {useCurrentTime} from './useCurrentTime';
+import {useCurrentDay} from './useCurrentDay';
 
 type DealListProps = {deals: readonly Deal[]};
 
 export function DealList({deals}: DealListProps) {
   const navigation = useRootNavigation();
   const duplicateDeal = useDealDuplication();
-  const currentTime = useCurrentTime();
+  const currentDay = useCurrentDay();
   const listRef = useRef<FlatList<Deal>>(null);
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<DealSortOrder>('updated');
   const [dealToDelete, setDealToDelete] = useState<Deal | null>(null);
 
   const isSearchable = deals.length > MAX_UNSEARCHED_DEAL_COUNT;
+  // A query that outlived its field would hide deals when the list grows again.
+  if (!isSearchable && query !== '') {
+    setQuery('');
+  }
   // Deferred, so that the field shows a keystroke before the rows are replaced.
-  const appliedQuery = useDeferredValue(isSearchable ? query : '');
+  const appliedQuery = useDeferredValue(query);
   const appliedOrder = isSearchable ? sortOrder : 'updated';
   const sortedDeals = useMemo(
     () => sortDeals(deals, appliedOrder),
@@ -98,7 +102,7 @@ export function DealList({deals}: DealListProps) {
           renderItem={({item: deal}) => (
             <DealRow
               deal={deal}
-              updatedDate={formatUpdatedDate(deal.updatedAt, currentTime)}
+              updatedDate={formatUpdatedDate(deal.updatedAt, currentDay)}
               onOpen={openDeal}
               onDuplicate={duplicateDeal}
               onDelete={setDealToDelete}

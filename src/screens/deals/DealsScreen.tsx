@@ -6,7 +6,7 @@ import {MessageView} from '../../components/MessageView';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {TitleHeader} from '../../components/TitleHeader';
 import {spacingScale} from '../../constants/tokens';
-import {useDealActions, useDeals} from '../../contexts/DealsContext';
+import {useDeals} from '../../contexts/DealsContext';
 import {useEntitlement} from '../../contexts/EntitlementContext';
 import {useIsAppReady} from '../../contexts/useIsAppReady';
 import {countFreeSlots, FREE_DEAL_LIMIT} from '../../domain/dealLimit';
@@ -16,6 +16,7 @@ import {usePaywall} from '../shared/usePaywall';
 import {useRootNavigation} from '../shared/useRootNavigation';
 import {DealList} from './DealList';
 import {DealNotices} from './DealNotices';
+import {ReadErrorView} from './ReadErrorView';
 
 function describeDealCount(dealCount: number, isPro: boolean): string {
   return isPro || dealCount > FREE_DEAL_LIMIT
@@ -27,7 +28,6 @@ export function DealsScreen() {
   const navigation = useRootNavigation();
   const isAppReady = useIsAppReady();
   const {status, deals} = useDeals();
-  const {loadDeals} = useDealActions();
   const {isPro} = useEntitlement();
   const {pickFile} = useFileImport();
   const openPaywall = usePaywall();
@@ -55,22 +55,7 @@ export function DealsScreen() {
       return <LoadingView label="Loading your deals" />;
     }
     if (status === 'readError') {
-      return (
-        <MessageView
-          icon="alert-circle-outline"
-          tone="loss"
-          title="Couldn't read your deals"
-          message="Nothing has been changed or deleted. Saving is paused until they open.">
-          <ActionButton label="Retry" icon="refresh" onPress={loadDeals} />
-          <ActionButton
-            label="Calculate without saving"
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate('DealEditor', {isCalculateOnly: true})
-            }
-          />
-        </MessageView>
-      );
+      return <ReadErrorView />;
     }
     if (deals.length === 0) {
       return (
