@@ -1,16 +1,22 @@
-import {useMemo, useRef, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import type {IncomingFile} from '../services/FileService';
 import {createRequiredContext, useRequiredContext} from './requiredContext';
 
-/** Values that one screen passes to another, but that route params cannot serialize. */
+type Slot<Value> = {
+  getValue(): Value | undefined;
+  setValue(value: Value | undefined): void;
+};
+
+/**
+ * Values that route params cannot serialize. The caller sets one before it
+ * navigates, and the new screen reads it once, when it mounts: the stack can
+ * hold several Import and Paywall screens, each with a value of its own.
+ */
 type RouteObjects = {
   /** The file that the Import screen shows. */
-  incomingFile: IncomingFile | null;
-  setIncomingFile(file: IncomingFile): void;
-  /** Sets the action that continues when the Paywall unlocks Pro. */
-  setUnlockAction(action: (() => void) | null): void;
-  /** Runs that action at most once. */
-  runUnlockAction(): void;
+  incomingFile: Slot<IncomingFile>;
+  /** The action that continues when the Paywall unlocks Pro. */
+  unlockAction: Slot<() => void>;
 };
 
 type RouteObjectsProviderProps = {children: ReactNode};
@@ -19,26 +25,21 @@ const RouteObjectsContext = createRequiredContext<RouteObjects>(
   'RouteObjectsContext',
 );
 
+function createSlot<Value>(): Slot<Value> {
+  let value: Value | undefined;
+  return {
+    getValue: () => value,
+    setValue(nextValue) {
+      value = nextValue;
+    },
+  };
+}
+
 export function RouteObjectsProvider({children}: RouteObjectsProviderProps) {
-  const [incomingFile, setIncomingFile] = useState<IncomingFile | null>(null);
-  const unlockActionRef = useRef<(() => void) | null>(null);
-
-  const routeObjects = useMemo<RouteObjects>(
-    () => ({
-      incomingFile,
-      setIncomingFile,
-      setUnlockAction(action) {
-        unlockActionRef.current = action;
-      },
-      runUnlockAction() {
-        const action = unlockActionRef.current;
-        unlockActionRef.current = null;
-        action?.();
-      },
-    }),
-    [incomingFile],
-  );
-
+  const [routeObjects] = useState<RouteObjects>(() => ({
+    incomingFile: createSlot(),
+    unlockAction: createSlot(),
+  }));
   return (
     <RouteObjectsContext value={routeObjects}>{children}</RouteObjectsContext>
   );

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ActionBar} from '../../components/ActionBar';
 import {ActionButton} from '../../components/ActionButton';
 import {LoadingView} from '../../components/LoadingView';
@@ -18,7 +19,7 @@ import {ImportSummary} from './ImportSummary';
 import {useImportState} from './useImportState';
 
 export function ImportScreen() {
-  const {incomingFile} = useRouteObjects();
+  const [incomingFile] = useState(useRouteObjects().incomingFile.getValue);
   const {importState, isImporting, startImport} = useImportState(incomingFile);
   const {currencySymbol} = useSettings();
   const {isPro} = useEntitlement();

@@ -18,26 +18,25 @@ type ImportState =
       skippedDeals: readonly Deal[];
     };
 
-const READING_STATE: ImportState = {status: 'reading'};
-
-export function useImportState(file: IncomingFile | null) {
+/** `file` must not change while mounted: another file opens another screen. */
+export function useImportState(file: IncomingFile | undefined) {
   const {haptics} = useServices();
-  const {importDeals} = useDealActions();
+  const {loadDeals, importDeals} = useDealActions();
   const reportWriteFailure = useWriteFailureReporter();
   const {isRunning, runTask} = useExclusiveTask();
-  // Keyed by file, because another one can arrive while this screen is open.
-  const [statesByFile, setStatesByFile] = useState(
-    new Map<IncomingFile | null, ImportState>(),
-  );
+  const [importState, setImportState] = useState<ImportState>({
+    status: 'reading',
+  });
 
   useEffect(() => {
-    if (file !== null) {
-      readDealFile(file).then(result => {
-        const state: ImportState = result.ok
-          ? {status: 'preview', deals: result.deals}
-          : {status: 'failed', error: result.error};
-        setStatesByFile(current => new Map(current).set(file, state));
-      });
+    if (file !== undefined) {
+      readDealFile(file).then(result =>
+        setImportState(
+          result.ok
+            ? {status: 'preview', deals: result.deals}
+            : {status: 'failed', error: result.error},
+        ),
+      );
     }
   }, [file]);
 
@@ -47,6 +46,8 @@ export function useImportState(file: IncomingFile | null) {
     earlierDeals: readonly Deal[] = [],
   ) {
     runTask(async () => {
+      // Repeats a failed read, because leaving for the list's Retry drops the file.
+      await loadDeals();
       const result = await importDeals(deals);
       if (!result.ok) {
         reportWriteFailure("Couldn't import", result.failure, () =>
@@ -55,18 +56,13 @@ export function useImportState(file: IncomingFile | null) {
         return;
       }
       haptics.playFeedback('save');
-      const state: ImportState = {
+      setImportState({
         status: 'done',
         importedDeals: [...earlierDeals, ...result.importedDeals],
         skippedDeals: result.skippedDeals,
-      };
-      setStatesByFile(current => new Map(current).set(file, state));
+      });
     });
   }
 
-  return {
-    importState: statesByFile.get(file) ?? READING_STATE,
-    isImporting: isRunning,
-    startImport,
-  };
+  return {importState, isImporting: isRunning, startImport};
 }

@@ -1,5 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {HeaderButton} from '../../components/HeaderButton';
@@ -9,6 +8,7 @@ import {useDeals} from '../../contexts/DealsContext';
 import {useEntitlement} from '../../contexts/EntitlementContext';
 import {useRouteObjects} from '../../contexts/RouteObjectsContext';
 import type {RootScreenProps} from '../../types/navigation';
+import {useAutoClose} from '../shared/useAutoClose';
 import {PaywallContent} from './PaywallContent';
 import {describePaywallReason} from './paywallReasons';
 
@@ -16,20 +16,14 @@ export function PaywallScreen({navigation, route}: RootScreenProps<'Paywall'>) {
   const {reason} = route.params;
   const {deals} = useDeals();
   const {isPro} = useEntitlement();
-  const {runUnlockAction} = useRouteObjects();
-  const isFocused = useIsFocused();
+  const [onUnlock] = useState(useRouteObjects().unlockAction.getValue);
   // A subscriber arrives only from Settings; every other reason is a gate.
   const [hasOpenedAsSubscriber] = useState(isPro && reason === 'settings');
   const isSubscriber = hasOpenedAsSubscriber && isPro;
   const isUnlocked = !hasOpenedAsSubscriber && isPro;
 
   // This also covers a pending purchase that is approved while the screen is open.
-  useEffect(() => {
-    if (isUnlocked && isFocused) {
-      navigation.goBack();
-      runUnlockAction();
-    }
-  }, [isUnlocked, isFocused, navigation, runUnlockAction]);
+  useAutoClose(isUnlocked, onUnlock);
 
   return (
     <ScreenLayout

@@ -20,9 +20,12 @@ export function DealMenu({deal}: DealMenuProps) {
 
   function duplicateAndOpen() {
     closeSheet();
-    duplicateDeal(deal.id, copy =>
-      navigation.replace('Results', {dealId: copy.id}),
-    );
+    duplicateDeal(deal.id, copy => {
+      // `replace` acts on the topmost screen, which can change during the write.
+      if (navigation.isFocused()) {
+        navigation.replace('Results', {dealId: copy.id});
+      }
+    });
   }
 
   return (
@@ -51,11 +54,7 @@ export function DealMenu({deal}: DealMenuProps) {
         </BottomSheet>
       )}
       {openSheet === 'delete' && (
-        <DeleteDealSheet
-          deal={deal}
-          onClose={closeSheet}
-          onDeleted={() => navigation.goBack()}
-        />
+        <DeleteDealSheet deal={deal} onClose={closeSheet} />
       )}
     </>
   );

@@ -7,15 +7,17 @@ import {ScreenLayout} from '../../components/ScreenLayout';
 import {useDeals} from '../../contexts/DealsContext';
 import type {Deal} from '../../domain/deal';
 import type {EditorRequest, RootScreenProps} from '../../types/navigation';
+import {useAutoClose} from '../shared/useAutoClose';
 import {useDealFileExport} from '../shared/useDealFileExport';
 import {DealMenu} from './DealMenu';
 import {ResultsContent} from './ResultsContent';
 import {usePdfExport} from './usePdfExport';
 
-/** Keeps the deal after its deletion, while the screen slides away. */
+/** After the deal's deletion, closes the screen and keeps the deal until then. */
 function useDisplayedDeal(dealId: string): Deal {
   const savedDeal = useDeals().deals.find(deal => deal.id === dealId);
   const [displayedDeal, setDisplayedDeal] = useState(savedDeal);
+  useAutoClose(savedDeal === undefined);
   if (savedDeal !== undefined && savedDeal !== displayedDeal) {
     setDisplayedDeal(savedDeal);
   }

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FormScrollView} from '../../components/form/FormScrollView';
@@ -8,8 +8,8 @@ import {ScreenLayout} from '../../components/ScreenLayout';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Settings} from '../../domain/settings';
 import {DiscardGuard} from '../shared/DiscardGuard';
+import {useAutoClose} from '../shared/useAutoClose';
 import {useExclusiveTask} from '../shared/useExclusiveTask';
-import {useRootNavigation} from '../shared/useRootNavigation';
 import {useSettingsUpdate} from './useSettingsUpdate';
 
 type SettingsFormProps = {
@@ -29,18 +29,13 @@ export function SettingsForm({
   hasUnsavedChanges,
   children,
 }: SettingsFormProps) {
-  const navigation = useRootNavigation();
   const {haptics} = useServices();
   const storeSettings = useSettingsUpdate();
   const {isRunning, runTask} = useExclusiveTask();
   const [isSaved, setIsSaved] = useState(false);
 
-  // An effect, so that DiscardGuard has been released before the screen closes.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  // The render that sets `isSaved` releases DiscardGuard before the screen closes.
+  useAutoClose(isSaved);
 
   async function savePatch() {
     Keyboard.dismiss();

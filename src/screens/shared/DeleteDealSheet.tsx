@@ -4,17 +4,9 @@ import {useServices} from '../../contexts/ServicesContext';
 import type {Deal} from '../../domain/deal';
 import {useWriteFailureReporter} from './useWriteFailureReporter';
 
-type DeleteDealSheetProps = {
-  deal: Deal;
-  onClose: () => void;
-  onDeleted?: () => void;
-};
+type DeleteDealSheetProps = {deal: Deal; onClose: () => void};
 
-export function DeleteDealSheet({
-  deal,
-  onClose,
-  onDeleted,
-}: DeleteDealSheetProps) {
+export function DeleteDealSheet({deal, onClose}: DeleteDealSheetProps) {
   const {haptics} = useServices();
   const {deleteDeal} = useDealActions();
   const reportWriteFailure = useWriteFailureReporter();
@@ -24,7 +16,6 @@ export function DeleteDealSheet({
     const result = await deleteDeal(deal.id);
     if (result.ok) {
       haptics.playFeedback('delete');
-      onDeleted?.();
     } else {
       reportWriteFailure("Couldn't delete", result.failure);
     }

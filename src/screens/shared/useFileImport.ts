@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import {Keyboard} from 'react-native';
 import {showToast} from '../../components/ToastHost';
 import {useRouteObjects} from '../../contexts/RouteObjectsContext';
@@ -8,12 +9,17 @@ import {useRootNavigation} from './useRootNavigation';
 export function useFileImport() {
   const navigation = useRootNavigation();
   const {files} = useServices();
-  const {setIncomingFile} = useRouteObjects();
+  const {incomingFile} = useRouteObjects();
 
+  /** Replaces the topmost screen when that is another file's preview. */
   function previewFile(file: IncomingFile): void {
     Keyboard.dismiss();
-    setIncomingFile(file);
-    navigation.navigate('Import');
+    incomingFile.setValue(file);
+    navigation.dispatch(({routes, index}) =>
+      routes[index].name === 'Import'
+        ? StackActions.replace('Import')
+        : StackActions.push('Import'),
+    );
   }
 
   async function pickFile(): Promise<void> {

@@ -7,13 +7,13 @@ import {useRootNavigation} from './useRootNavigation';
 /** Returns the function that opens the Paywall. `onUnlock` runs after a purchase. */
 export function usePaywall() {
   const navigation = useRootNavigation();
-  const {setUnlockAction} = useRouteObjects();
+  const {unlockAction} = useRouteObjects();
   return useCallback(
     (reason: PaywallReason, onUnlock?: () => void) => {
       Keyboard.dismiss();
-      setUnlockAction(onUnlock ?? null);
+      unlockAction.setValue(onUnlock);
       navigation.navigate('Paywall', {reason});
     },
-    [navigation, setUnlockAction],
+    [navigation, unlockAction],
   );
 }
