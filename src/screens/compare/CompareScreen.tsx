@@ -7,6 +7,7 @@ import {ScreenLayout} from '../../components/ScreenLayout';
 import {TitleHeader} from '../../components/TitleHeader';
 import {useEntitlement} from '../../contexts/EntitlementContext';
 import {formatCount, formatMoney} from '../../utils/formatters';
+import {ReadErrorView} from '../deals/ReadErrorView';
 import {PaywallContent} from '../paywall/PaywallContent';
 import {describePaywallReason} from '../paywall/paywallReasons';
 import {DealChecklist} from '../shared/DealChecklist';
@@ -41,6 +42,14 @@ export function CompareScreen() {
   const header = (
     <TitleHeader title="Compare" subtitle="Your deals, side by side" />
   );
+
+  if (selection.hasReadError) {
+    return (
+      <ScreenLayout header={header}>
+        <ReadErrorView />
+      </ScreenLayout>
+    );
+  }
 
   if (deals.length < MIN_SELECTED_DEAL_COUNT) {
     return (

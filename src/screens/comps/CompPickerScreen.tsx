@@ -18,6 +18,17 @@ import {
 } from '../shared/useDealSelection';
 import {CompAverages} from './CompAverages';
 
+const TOO_FEW_DEALS_NOTICE = {
+  title: 'Save two deals first',
+  message:
+    'Comps average the rents, expenses and terms of your saved deals, to start a new one.',
+};
+
+const READ_ERROR_NOTICE = {
+  title: "Couldn't read your deals",
+  message: 'Comps are averaged from them. Tap Retry on the Deals tab.',
+};
+
 export function CompPickerScreen({
   navigation,
   route,
@@ -49,8 +60,9 @@ export function CompPickerScreen({
       <ScreenLayout header={header}>
         <MessageView
           icon="copy-outline"
-          title="Save two deals first"
-          message="Comps average the rents, expenses and terms of your saved deals, to start a new one.">
+          {...(selection.hasReadError
+            ? READ_ERROR_NOTICE
+            : TOO_FEW_DEALS_NOTICE)}>
           <ActionButton
             label="Back to the deal"
             onPress={() => navigation.goBack()}

@@ -21,6 +21,11 @@ export function PurchasePanel({storeCall, freeAction}: PurchasePanelProps) {
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const {notice, runningCallName, purchasePlan} = storeCall;
 
+  function retryLoading() {
+    storeCall.clearNotice();
+    reloadPlans();
+  }
+
   if (plansState.status === 'loading') {
     return (
       <>
@@ -37,7 +42,7 @@ export function PurchasePanel({storeCall, freeAction}: PurchasePanelProps) {
     return (
       <>
         <NoticeCard notices={[notice ?? plansState.notice]} />
-        <ActionButton label="Retry" icon="refresh" onPress={reloadPlans} />
+        <ActionButton label="Retry" icon="refresh" onPress={retryLoading} />
         {freeAction}
       </>
     );

@@ -22,11 +22,16 @@ export function DealChecklist({selection, footer}: DealChecklistProps) {
   );
   const areAllSelected = listedDeals.every(deal => selectedIds.has(deal.id));
 
-  function toggleAllDeals() {
-    const listedIds = listedDeals.map(deal => deal.id);
-    setSelectedIds(
-      new Set(areAllSelected ? [] : [...selectedIds, ...listedIds]),
-    );
+  function toggleListedDeals() {
+    const nextIds = new Set(selectedIds);
+    for (const {id} of listedDeals) {
+      if (areAllSelected) {
+        nextIds.delete(id);
+      } else {
+        nextIds.add(id);
+      }
+    }
+    setSelectedIds(nextIds);
   }
 
   return (
@@ -39,10 +44,12 @@ export function DealChecklist({selection, footer}: DealChecklistProps) {
               ? `${formatCount(selectedDeals.length, 'deal')} chosen`
               : `Choose at least ${MIN_SELECTED_DEAL_COUNT} deals`}
           </AppText>
-          <TextButton
-            label={areAllSelected ? 'Clear' : 'Select all'}
-            onPress={toggleAllDeals}
-          />
+          {listedDeals.length > 0 && (
+            <TextButton
+              label={areAllSelected ? 'Clear' : 'Select all'}
+              onPress={toggleListedDeals}
+            />
+          )}
         </View>
       </View>
       {listedDeals.length === 0 ? (

@@ -6,7 +6,7 @@ export const MIN_SELECTED_DEAL_COUNT = 2;
 
 /** A choice among the saved deals. A deleted deal drops out of it. */
 export function useDealSelection() {
-  const {deals} = useDeals();
+  const {status, deals} = useDeals();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     new Set(),
   );
@@ -26,6 +26,7 @@ export function useDealSelection() {
 
   return {
     deals,
+    hasReadError: status === 'readError',
     selectedIds,
     selectedDeals,
     hasEnoughSelected: selectedDeals.length >= MIN_SELECTED_DEAL_COUNT,

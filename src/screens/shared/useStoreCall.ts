@@ -1,6 +1,9 @@
 import {useState} from 'react';
 import type {Notice} from '../../components/NoticeCard';
-import {useEntitlementActions} from '../../contexts/EntitlementContext';
+import {
+  useEntitlement,
+  useEntitlementActions,
+} from '../../contexts/EntitlementContext';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Entitlement} from '../../domain/entitlement';
 import {showToast} from '../../components/ToastHost';
@@ -22,6 +25,16 @@ export function useStoreCall() {
   const [lastCallName, setLastCallName] = useState<StoreCallName | null>(null);
   const [notice, setNotice] = useState<Notice | null>(null);
   useAnnouncement(notice && `${notice.title}. ${notice.message}`);
+
+  // A notice is obsolete once Pro starts, also through another screen.
+  const {isPro} = useEntitlement();
+  const [wasPro, setWasPro] = useState(isPro);
+  if (isPro !== wasPro) {
+    setWasPro(isPro);
+    if (isPro) {
+      setNotice(null);
+    }
+  }
 
   function callStore(
     callName: StoreCallName,
@@ -47,6 +60,7 @@ export function useStoreCall() {
   return {
     runningCallName: isRunning ? lastCallName : null,
     notice,
+    clearNotice: () => setNotice(null),
     purchasePlan: (productId: string) =>
       callStore('purchase', () => purchase(productId), STORE_FAILURE_NOTICE),
     restorePurchases: () =>
