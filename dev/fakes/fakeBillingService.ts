@@ -35,14 +35,10 @@ export type FakeBillingService = BillingService & {
   holdEntitlementChecks(): () => void;
 };
 
-type Options = {
-  isPro?: boolean;
-  mode?: FakeBillingMode;
-  /** The duration of each call in `slow` mode. */
-  delayMs?: number;
-};
+type Options = {isPro?: boolean; mode?: FakeBillingMode};
 
-export const FAKE_DECLINED_MESSAGE = 'The store declined the request.';
+/** The duration of each call in `slow` mode. */
+export const SLOW_CALL_MS = 2000;
 
 const PLANS: Plan[] = [
   {
@@ -68,7 +64,6 @@ function buildProEntitlement(
 export function createFakeBillingService({
   isPro = false,
   mode: initialMode = 'normal',
-  delayMs = 2000,
 }: Options = {}): FakeBillingService {
   let mode = initialMode;
   let entitlement = isPro ? buildProEntitlement() : FREE_ENTITLEMENT;
@@ -81,10 +76,10 @@ export function createFakeBillingService({
       throw new OfflineError('The fake store is in offline mode');
     }
     if (mode === 'refusing') {
-      throw new DeclinedError(FAKE_DECLINED_MESSAGE);
+      throw new DeclinedError('The store declined the request.');
     }
     if (mode === 'slow') {
-      await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+      await new Promise<void>(resolve => setTimeout(resolve, SLOW_CALL_MS));
     }
   }
 

@@ -5,10 +5,10 @@ export type FakeClock = {
   advanceTime(durationMs: number): void;
 };
 
-export function createFakeClock(
-  initialTime: Date | string = '2027-01-15T12:00:00.000Z',
-): FakeClock {
-  let timeMs = new Date(initialTime).getTime();
+const INITIAL_TIME = '2027-01-15T12:00:00.000Z';
+
+export function createFakeClock(): FakeClock {
+  let timeMs = Date.parse(INITIAL_TIME);
   return {
     getCurrentTime: () => new Date(timeMs),
     setTime(time) {

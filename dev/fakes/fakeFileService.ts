@@ -6,11 +6,10 @@ import {createGate} from './gate';
 export type FakeFileService = FileService & {
   sharedDealFiles: {baseName: string; text: string}[];
   sharedPdfs: {baseName: string; html: string}[];
-  /** Each `pickFile` takes the oldest queued outcome; with none, it cancels. */
+  /** Each `pickFile` takes the oldest queued file; with none, it cancels. */
   queuePickedFile(name: string | null, text: string): void;
-  queuePickCancel(): void;
-  /** Queues a file whose `readText` rejects with `error`. */
-  queueUnreadableFile(name: string | null, error?: Error): void;
+  /** Queues a file whose `readText` rejects. */
+  queueUnreadableFile(name: string | null): void;
   /** Before any subscription, this is the file that launches the app. */
   openFile(name: string | null, text: string): void;
   setShareFailure(shouldFail: boolean): void;
@@ -33,7 +32,7 @@ function createIncomingFile(name: string | null, text: string): IncomingFile {
 export function createFakeFileService(): FakeFileService {
   const sharedDealFiles: FakeFileService['sharedDealFiles'] = [];
   const sharedPdfs: FakeFileService['sharedPdfs'] = [];
-  const pickOutcomes: (IncomingFile | null)[] = [];
+  const queuedFiles: IncomingFile[] = [];
   const listeners = new Set<(file: IncomingFile) => void>();
   const renderGate = createGate();
   let launchFile: IncomingFile | null = null;
@@ -48,7 +47,7 @@ export function createFakeFileService(): FakeFileService {
   return {
     sharedDealFiles,
     sharedPdfs,
-    pickFile: async () => pickOutcomes.shift() ?? null,
+    pickFile: async () => queuedFiles.shift() ?? null,
     subscribeToOpenedFiles(listener) {
       listeners.add(listener);
       // Asynchronous, as Linking.getInitialURL is.
@@ -71,13 +70,13 @@ export function createFakeFileService(): FakeFileService {
       sharedPdfs.push({baseName, html});
     },
     queuePickedFile(name, text) {
-      pickOutcomes.push(createIncomingFile(name, text));
+      queuedFiles.push(createIncomingFile(name, text));
     },
-    queuePickCancel() {
-      pickOutcomes.push(null);
-    },
-    queueUnreadableFile(name, error = new Error('Injected read failure')) {
-      pickOutcomes.push({name, readText: () => Promise.reject(error)});
+    queueUnreadableFile(name) {
+      queuedFiles.push({
+        name,
+        readText: () => Promise.reject(new Error('Injected read failure')),
+      });
     },
     openFile(name, text) {
       const file = createIncomingFile(name, text);

@@ -19,10 +19,8 @@ function includesKey(keys: FailingKeys, key: string): boolean {
   return typeof keys === 'boolean' ? keys : keys.includes(key);
 }
 
-export function createMemoryKeyValueStore(
-  initialValues: Record<string, string> = {},
-): MemoryKeyValueStore {
-  const values = {...initialValues};
+export function createMemoryKeyValueStore(): MemoryKeyValueStore {
+  const values: Record<string, string> = {};
   const readGate = createGate();
   const writeGate = createGate();
   let failingReadKeys: FailingKeys = false;
