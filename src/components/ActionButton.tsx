@@ -10,7 +10,7 @@ import {Icon, type IconName} from './Icon';
 import {TouchTarget} from './TouchTarget';
 import {usePalette} from './usePalette';
 
-type ButtonVariant = 'primary' | 'secondary' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'warning' | 'destructive';
 
 type ActionButtonProps = {
   label: string;
@@ -29,6 +29,7 @@ const VARIANT_COLORS: Record<
 > = {
   primary: {fill: 'accent', border: 'accent', text: 'onAccent'},
   secondary: {fill: 'card', border: 'divider', text: 'text'},
+  warning: {fill: 'card', border: 'divider', text: 'loss'},
   destructive: {fill: 'loss', border: 'loss', text: 'onAccent'},
 };
 
@@ -76,9 +77,8 @@ const styles = StyleSheet.create({
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacingScale.sm,
-    paddingHorizontal: spacingScale.md,
-    paddingVertical: spacingScale.sm,
+    gap: 6,
+    padding: spacingScale.sm,
     borderRadius: cornerRadius.button,
     borderWidth: 1,
   },

@@ -24,8 +24,8 @@ type BottomSheetProps = {
 const sheetEntrance = FadeInDown.duration(200);
 
 /**
- * Open while mounted. The modal has no native animation, so it is gone by the
- * time that iOS is asked to present the next one.
+ * Open while mounted. The modal has no native animation, so that it closes
+ * quickly: see runAfterSheetCloses.
  */
 export function BottomSheet({
   title,

@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {cornerRadius} from '../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, cornerRadius} from '../constants/tokens';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {TouchTarget} from './TouchTarget';
@@ -15,9 +15,6 @@ type HeaderButtonProps = {
   isDisabled?: boolean;
   isBusy?: boolean;
 };
-
-/** Navigation bars keep their height, so their text scales less than content. */
-export const HEADER_TEXT_MAX_SCALE = 1.3;
 
 export function HeaderButton({
   label,
@@ -42,7 +39,7 @@ export function HeaderButton({
     return (
       <AppText
         variant="heading"
-        maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}
         weight={isProminent ? 'semiBold' : 'regular'}
         color={isProminent ? 'headerAction' : 'headerText'}>
         {label}

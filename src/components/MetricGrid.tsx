@@ -7,13 +7,17 @@ type MetricGridProps = {
   items: readonly MetricItem[];
   /** The grid spans the page's width on the header block, and a card's otherwise. */
   isOnHeader?: boolean;
+  maxColumnCount?: number;
 };
 
-const MAX_COLUMN_COUNT = 3;
 const MIN_COLUMN_WIDTH = 104;
 
-/** Three columns of figures, or fewer when the widest does not fit. */
-export function MetricGrid({items, isOnHeader = false}: MetricGridProps) {
+/** Figures in `maxColumnCount` columns, or fewer when the widest does not fit. */
+export function MetricGrid({
+  items,
+  isOnHeader = false,
+  maxColumnCount = 3,
+}: MetricGridProps) {
   const {pageWidth, cardWidth, textScale, estimateTextWidth} =
     useLayoutMetrics();
   // A figure can wrap only at an ordinary space.
@@ -25,7 +29,7 @@ export function MetricGrid({items, isOnHeader = false}: MetricGridProps) {
   const fittingCount = Math.floor(
     (isOnHeader ? pageWidth : cardWidth) / minWidth,
   );
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
+  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingCount));
 
   return (
     <View style={styles.grid}>

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
+import {FigureText} from './FigureText';
 import {TouchTarget} from './TouchTarget';
 
 export type MetricItem = {
@@ -19,6 +20,9 @@ export function MetricValue({
   onPress,
   isOnHeader,
 }: MetricValueProps) {
+  // In a card, figures share a baseline even when a label wraps. On the header
+  // block they align at the top, because a note can follow.
+  const style = [styles.metric, isOnHeader && styles.topAligned];
   const content = (
     <>
       <AppText
@@ -26,9 +30,9 @@ export function MetricValue({
         color={isOnHeader ? 'headerSecondaryText' : 'secondaryText'}>
         {label}
       </AppText>
-      <AppText variant="heading" color={isOnHeader ? 'headerText' : 'text'}>
+      <FigureText variant="heading" color={isOnHeader ? 'headerText' : 'text'}>
         {value}
-      </AppText>
+      </FigureText>
       {note && (
         <AppText
           variant="caption"
@@ -43,16 +47,17 @@ export function MetricValue({
       aria-label={[label, value, note].filter(Boolean).join(', ')}
       accessibilityHint="Explains this figure"
       onPress={onPress}
-      style={styles.metric}>
+      style={style}>
       {content}
     </TouchTarget>
   ) : (
-    <View accessible style={styles.metric}>
+    <View accessible style={style}>
       {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  metric: {justifyContent: 'flex-start', gap: 2},
+  metric: {flexGrow: 1, justifyContent: 'flex-end', gap: 2},
+  topAligned: {justifyContent: 'flex-start'},
 });

@@ -1,10 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacingScale} from '../constants/tokens';
+import {
+  COMPACT_TEXT_MAX_SCALE,
+  MIN_TOUCH_SIZE,
+  spacingScale,
+} from '../constants/tokens';
 import {AppText} from './AppText';
 import {HeaderBlock} from './HeaderBlock';
-import {HEADER_TEXT_MAX_SCALE, HeaderButton} from './HeaderButton';
+import {HeaderButton} from './HeaderButton';
+import {useLayoutMetrics} from './useLayoutMetrics';
 
 type NavigationHeaderProps = {
   title: string;
@@ -16,6 +21,9 @@ type NavigationHeaderProps = {
   children?: ReactNode;
 };
 
+/** The width of two header buttons. */
+const SIDE_WIDTH = 2 * MIN_TOUCH_SIZE;
+
 /** The header of a pushed screen. */
 export function NavigationHeader({
   title,
@@ -25,17 +33,25 @@ export function NavigationHeader({
   children,
 }: NavigationHeaderProps) {
   const navigation = useNavigation();
+  const {pageWidth, textScale, estimateTextWidth} = useLayoutMetrics();
+  // A title too long to centre on the screen takes all the room between the sides.
+  const isCentered =
+    estimateTextWidth([title], 'heading') + 2 * SIDE_WIDTH * textScale <=
+    pageWidth;
+  const sideStyle = [styles.side, isCentered && styles.flexible];
   return (
     <HeaderBlock>
       <View style={styles.bar}>
-        <View style={[styles.side, !backLabel && styles.chevron]}>
-          <HeaderButton
-            label={backLabel ?? 'Back'}
-            icon={backLabel ? undefined : 'chevron-back'}
-            onPress={() => navigation.goBack()}
-          />
+        <View style={sideStyle}>
+          <View style={!backLabel && styles.chevron}>
+            <HeaderButton
+              label={backLabel ?? 'Back'}
+              icon={backLabel ? undefined : 'chevron-back'}
+              onPress={() => navigation.goBack()}
+            />
+          </View>
         </View>
-        <View style={styles.titles}>
+        <View style={!isCentered && styles.flexible}>
           <AppText
             role="heading"
             variant="heading"
@@ -43,7 +59,7 @@ export function NavigationHeader({
             color="headerText"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
             {title}
           </AppText>
           {subtitle !== undefined && (
@@ -51,12 +67,12 @@ export function NavigationHeader({
               variant="caption"
               color="headerCaution"
               align="center"
-              maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+              maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
               {subtitle}
             </AppText>
           )}
         </View>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={[sideStyle, styles.actions]}>{actions}</View>
       </View>
       {children}
     </HeaderBlock>
@@ -70,8 +86,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacingScale.xs,
   },
-  side: {flexGrow: 1, minWidth: 88, flexDirection: 'row'},
-  chevron: {minWidth: 104, marginLeft: -spacingScale.lg},
+  side: {minWidth: spacingScale.xxl, flexDirection: 'row'},
+  flexible: {flex: 1},
+  chevron: {marginLeft: -spacingScale.lg},
   actions: {justifyContent: 'flex-end'},
-  titles: {flexShrink: 1},
 });

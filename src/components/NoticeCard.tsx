@@ -6,6 +6,7 @@ import {
   toneColors,
   type Tone,
 } from '../constants/tokens';
+import {bindMinusSigns} from '../utils/lineBreaks';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {usePalette} from './usePalette';
@@ -38,7 +39,7 @@ export function NoticeCard({
           <View style={styles.texts}>
             <AppText weight="semiBold">{title}</AppText>
             <AppText variant="label" color="secondaryText">
-              {message}
+              {bindMinusSigns(message)}
             </AppText>
           </View>
         </View>
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacingScale.xl,
     marginLeft: ICON_SIZE + spacingScale.sm,
-    marginVertical: -spacingScale.md,
+    marginTop: -spacingScale.md,
+    marginBottom: -spacingScale.sm,
   },
 });

@@ -8,7 +8,10 @@ export function ScrollHint() {
   return (
     <View aria-hidden style={styles.hint}>
       <Icon name="swap-horizontal" color="secondaryText" size={14} />
-      <AppText variant="caption" color="secondaryText" style={styles.label}>
+      <AppText
+        variant="tableCaption"
+        color="secondaryText"
+        style={styles.label}>
         Swipe for more
       </AppText>
     </View>

@@ -1,5 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {cornerRadius, spacingScale} from '../constants/tokens';
+import {
+  COMPACT_TEXT_MAX_SCALE,
+  cornerRadius,
+  spacingScale,
+} from '../constants/tokens';
 import {AppTextInput} from './form/AppTextInput';
 import {Icon} from './Icon';
 import {TouchTarget} from './TouchTarget';
@@ -20,6 +24,7 @@ export function SearchField({query, onChange}: SearchFieldProps) {
         aria-label="Search deals"
         placeholder="Name or notes"
         enterKeyHint="search"
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         value={query}

@@ -8,7 +8,7 @@ export function SectionTitle({children}: SectionTitleProps) {
   return (
     <AppText
       role="heading"
-      variant="caption"
+      variant="tableCaption"
       weight="semiBold"
       color="accent"
       style={styles.title}>

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacingScale} from '../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../constants/tokens';
 import {AppText} from './AppText';
 import {HeaderBlock} from './HeaderBlock';
-import {HEADER_TEXT_MAX_SCALE} from './HeaderButton';
 
 type TitleHeaderProps = {
   title: ReactNode;
@@ -23,7 +22,7 @@ export function TitleHeader({title, subtitle, action}: TitleHeaderProps) {
           <AppText
             variant="label"
             color="headerSecondaryText"
-            maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
             {subtitle}
           </AppText>
         </View>

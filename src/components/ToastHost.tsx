@@ -39,7 +39,10 @@ export function ToastHost() {
         aria-hidden={!isVisible}
         style={[
           styles.toast,
-          {backgroundColor: type === 'error' ? palette.loss : palette.text},
+          {
+            backgroundColor: type === 'error' ? palette.loss : palette.text,
+            borderColor: palette.page,
+          },
         ]}>
         <Icon
           name={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
@@ -76,6 +79,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.lg,
     paddingVertical: spacingScale.md,
     borderRadius: cornerRadius.button,
+    // Separates the toast from the header block, which has the same colour.
+    borderWidth: 1,
   },
   texts: {flexShrink: 1},
 });

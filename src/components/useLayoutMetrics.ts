@@ -41,6 +41,12 @@ export function useLayoutMetrics() {
     textScale: getTextScale('body'),
     /** The system text size, as applied to table text. */
     tableScale: getTextScale('table'),
+    /** Returns the largest text scale, at least 1, at which `text` fits `width`. */
+    getFittingScale(text: string, variant: TextVariant, width: number): number {
+      const {fontSize, maxScale} = textStyles[variant];
+      const scale = width / (estimateEmWidth(text) * fontSize);
+      return Math.max(1, Math.min(scale, maxScale));
+    },
     /** Returns the estimated width of the widest of `texts`. */
     estimateTextWidth(texts: readonly string[], variant: TextVariant): number {
       const emWidth = texts.reduce(

@@ -77,6 +77,9 @@ export const cornerRadius = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The text scale limit in bars, which must leave room for the content. */
+export const COMPACT_TEXT_MAX_SCALE = 1.3;
+
 /** Each name is both the font's file name and its PostScript name. */
 export const fontFamilies = {
   regular: 'Inter-Regular',
@@ -105,6 +108,12 @@ export const textStyles = {
   label: {fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2},
   /** A table's label column stays fixed, so its text scales less. */
   table: {fontSize: 13, lineHeight: 16, weight: 'regular', maxScale: 1.4},
+  tableCaption: {
+    fontSize: 12,
+    lineHeight: 16,
+    weight: 'regular',
+    maxScale: 1.4,
+  },
   caption: {fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2},
 } satisfies Record<string, TextStyleToken>;
 

@@ -4,7 +4,7 @@ import {
   type NumericInputType,
   type RangeViolation,
 } from './inputFields';
-import {parseNumericInput} from './numericInput';
+import {isAmbiguousNumber, parseNumericInput} from './numericInput';
 import {roundToDigits} from './rounding';
 
 /**
@@ -13,7 +13,8 @@ import {roundToDigits} from './rounding';
  */
 export type FieldEntry = {text: string; amount: number | null};
 
-export type FieldError = 'required' | 'unreadable' | RangeViolation;
+export type FieldError =
+  'required' | 'unreadable' | 'ambiguous' | RangeViolation;
 
 export const BLANK_ENTRY: FieldEntry = {text: '', amount: null};
 
@@ -66,6 +67,14 @@ export function isEntryBlank(entry: FieldEntry): boolean {
   return entry.text.trim() === '';
 }
 
+/** Returns why `entry`, which is not blank, has no amount. */
+export function getParseError(
+  entry: FieldEntry,
+  inputType: NumericInputType,
+): FieldError {
+  return isAmbiguousNumber(entry.text, inputType) ? 'ambiguous' : 'unreadable';
+}
+
 /** A blank entry has no error. */
 export function findEntryError(
   field: FieldDefinition,
@@ -75,6 +84,6 @@ export function findEntryError(
     return null;
   }
   return entry.amount === null
-    ? 'unreadable'
+    ? getParseError(entry, field.inputType)
     : findRangeViolation(field, entry.amount);
 }

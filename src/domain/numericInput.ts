@@ -111,3 +111,15 @@ export function parseNumericInput(
   }
   return signedText.startsWith('-') && magnitude !== 0 ? -magnitude : magnitude;
 }
+
+/** True for refused `text` whose one separator could group digits or start a fraction. */
+export function isAmbiguousNumber(
+  text: string,
+  inputType: NumericInputType,
+): boolean {
+  return (
+    parseNumericInput(text, inputType) === null &&
+    /^\D*\d+(?:\.\d{3}|,\d{3}\s*mm?)\s*\p{Sc}?$/iu.test(text) &&
+    inputType !== 'decimal'
+  );
+}

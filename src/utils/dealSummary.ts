@@ -1,14 +1,10 @@
 import type {DealInputs} from '../domain/deal';
 import {formatCompactMoney, formatCount} from './formatters';
+import {joinFacts} from './lineBreaks';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
   ' ',
 );
-
-/** Joins `parts` with dots. A line can break between parts, never inside one. */
-export function joinFacts(parts: readonly string[]): string {
-  return parts.map(part => part.replace(/ /g, '\u00A0')).join('\u00A0· ');
-}
 
 /** "$16.70M · 96 units", followed by `extraFacts`. */
 export function formatDealFacts(

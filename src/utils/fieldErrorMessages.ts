@@ -18,6 +18,8 @@ export function describeFieldError(
       return 'Required';
     case 'unreadable':
       return READABLE_FORM_MESSAGES[field.inputType];
+    case 'ambiguous':
+      return `Thousands or decimals? ${READABLE_FORM_MESSAGES[field.inputType]}`;
     default:
       return describeRangeViolation(field, error, currencySymbol);
   }

@@ -44,7 +44,7 @@ function describeWarning(
     case 'saleBelowLoan':
       return {
         title: 'Sale does not repay the loan',
-        sentence: `The sale leaves ${formatAmount(warning.shortfall)} of the ${formatAmount(warning.loanPayoff)} loan unpaid, which makes the IRR unreliable.`,
+        sentence: `The sale leaves ${warning.shortfall < warning.loanPayoff ? formatAmount(warning.shortfall) : 'all'} of the ${formatAmount(warning.loanPayoff)} loan unpaid, which makes the IRR unreliable.`,
       };
     case 'additionalEquity':
       return {

@@ -9,7 +9,7 @@ export function getDealRow(name) {
 export function getListedNames() {
   return screen
     .queryAllByLabelText(/, levered IRR /)
-    .map(row => row.props['aria-label'].split(', levered IRR')[0]);
+    .map(row => row.props.accessibilityLabel.split(', levered IRR')[0]);
 }
 
 export async function performRowAction(name, actionName) {

@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {KeyboardToolbar} from 'react-native-keyboard-controller';
-import {spacingScale} from '../../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../../constants/tokens';
 import {AppText} from '../AppText';
-import {HEADER_TEXT_MAX_SCALE} from '../HeaderButton';
 import {TouchTarget} from '../TouchTarget';
 import {usePalette} from '../usePalette';
 import type {MultiplierSuffix, MultiplierTarget} from './MultiplierContext';
@@ -39,7 +38,7 @@ export function FormToolbar({multiplierTarget}: FormToolbarProps) {
                   variant="heading"
                   color="accent"
                   align="center"
-                  maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+                  maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
                   {suffix}
                 </AppText>
               </TouchTarget>

@@ -62,7 +62,8 @@ function NumberFieldView<Key>({
   requestsFocus = false,
 }: NumberFieldProps<Key>) {
   const palette = usePalette();
-  const {cardWidth, textScale, estimateTextWidth} = useLayoutMetrics();
+  const {cardWidth, textScale, estimateTextWidth, getFittingScale} =
+    useLayoutMetrics();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [selection, setSelection] = useState<{start: number; end: number}>();
@@ -109,9 +110,10 @@ function NumberFieldView<Key>({
   );
 
   const halfWidth = Math.floor((cardWidth - FIELD_GAP) / 2);
+  const prefixWidth = estimateTextWidth([prefix], 'body');
   const contentWidth =
     estimateTextWidth([groupedAmount ?? text, groupedPlaceholder], 'heading') +
-    estimateTextWidth([prefix], 'body') +
+    prefixWidth +
     estimateTextWidth([suffix], 'caption') +
     (hasSignButton ? SIGN_BUTTON_WIDTH : 0) +
     2 * FIELD_PADDING;
@@ -162,13 +164,18 @@ function NumberFieldView<Key>({
           .join('. ')}
         inputMode={inputType === 'integer' ? 'numeric' : 'decimal'}
         autoCorrect={false}
+        maxFontSizeMultiplier={getFittingScale(
+          groupedText,
+          'heading',
+          cardWidth - prefixWidth - 2 * FIELD_PADDING,
+        )}
         value={isFocused ? text : groupedText}
         placeholder={groupedPlaceholder}
-        selectTextOnFocus
         selection={selection}
         onFocus={() => {
           setIsFocused(true);
-          // Ungrouping the text discards the selection of selectTextOnFocus.
+          // Not selectTextOnFocus: on Android it selects all again when the
+          // field widens during typing.
           setSelection({start: 0, end: text.length});
         }}
         onChangeText={typedText => {

@@ -5,6 +5,7 @@ import {
   type DealInputs,
   type InputKey,
 } from '../deal';
+import {resolveDealName} from '../dealName';
 import {createEntry} from '../fieldEntry';
 import {INPUT_FIELDS, INPUT_KEYS, RENOVATION_INPUT_KEYS} from '../inputFields';
 
@@ -59,10 +60,13 @@ export function createSavedDealForm(
   dealId: string,
   content: DealContent,
 ): DealForm {
+  // An automatic name stays blank in the form, so that it follows the units.
+  const isNameAutomatic =
+    content.name === resolveDealName('', content.inputs.units);
   return {
     ...createDealForm(content.inputs),
     dealId,
-    name: content.name,
+    name: isNameAutomatic ? '' : content.name,
     notes: content.notes ?? '',
     fixedEstimateKeys: content.estimatedInputs ?? [],
   };

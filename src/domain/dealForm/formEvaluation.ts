@@ -8,7 +8,7 @@ import {
   type InputKey,
 } from '../deal';
 import {countCodePoints, resolveDealName} from '../dealName';
-import {isEntryBlank, type FieldError} from '../fieldEntry';
+import {getParseError, isEntryBlank, type FieldError} from '../fieldEntry';
 import {
   findRangeViolation,
   INPUT_FIELDS,
@@ -25,6 +25,7 @@ import {
   convertToValue,
   getBasisFactor,
   getEntryBasis,
+  getEntryField,
   pickIncomeInputs,
 } from './entryBasis';
 
@@ -97,10 +98,11 @@ function evaluateInput(
     }
     return RENOVATION_INPUT_KEYS.includes(key) ? {} : {value: 0};
   }
+  const basis = getEntryBasis(form, key);
   if (entry.amount === null) {
-    return {error: 'unreadable'};
+    return {error: getParseError(entry, getEntryField(key, basis).inputType)};
   }
-  const factor = getBasisFactor(key, getEntryBasis(form, key), earlierValues);
+  const factor = getBasisFactor(key, basis, earlierValues);
   if (factor === null) {
     return {};
   }

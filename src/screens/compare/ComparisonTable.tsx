@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row'},
   corner: {justifyContent: 'center'},
-  name: {minHeight: 56, paddingHorizontal: 7, paddingVertical: spacingScale.xs},
+  name: {minHeight: 56, paddingHorizontal: 7, paddingVertical: spacingScale.sm},
 });

@@ -2,7 +2,7 @@ import {useLayoutMetrics} from '../../components/useLayoutMetrics';
 import {spacingScale} from '../../constants/tokens';
 import type {ComparisonGroup, ComparisonRow} from '../../utils/comparisonTable';
 
-const LABEL_WIDTH = 104;
+const LABEL_WIDTH = 112;
 const MIN_COLUMN_WIDTH = 70;
 /** A note needs a wider column, in which it takes up to three more lines. */
 const MIN_COLUMN_WIDTH_WITH_NOTE = 104;

@@ -25,7 +25,7 @@ export function CompAverages({comps}: CompAveragesProps) {
   ];
   return (
     <>
-      <MetricGrid items={items} />
+      <MetricGrid items={items} maxColumnCount={2} />
       <InsetNote>{notes.join(' ')}</InsetNote>
     </>
   );

@@ -59,7 +59,10 @@ export const DealRow = memo(function DealRow({
       )}>
       <Pressable
         role="button"
-        aria-label={spokenSummary}
+        // This pressable does not translate aria-label on a phone.
+        accessibilityLabel={spokenSummary}
+        // TalkBack presses at (0, 0), which is outside without a hitSlop.
+        hitSlop={1}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({nativeEvent: {actionName}}) => {
           if (actionName === 'delete') {

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Divider} from '../../components/Divider';
-import {spacingScale} from '../../constants/tokens';
+import {useLayoutMetrics} from '../../components/useLayoutMetrics';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../../constants/tokens';
 import type {Deal} from '../../domain/deal';
 import type {Settings} from '../../domain/settings';
 import {calculateGoingInCapRate} from '../../domain/underwriting/dealResults';
@@ -38,10 +39,12 @@ export function DealRowContent({
   standing,
   updatedDate,
 }: DealRowContentProps) {
+  // At large text sizes the IRR moves beneath the name.
+  const isStacked = useLayoutMetrics().textScale > COMPACT_TEXT_MAX_SCALE;
   return (
     <>
-      <View style={styles.topRow}>
-        <View style={styles.titles}>
+      <View style={[styles.top, !isStacked && styles.topRow]}>
+        <View style={[styles.titles, !isStacked && styles.flexible]}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="label" color="secondaryText">
             {facts}
@@ -52,7 +55,7 @@ export function DealRowContent({
             </AppText>
           )}
         </View>
-        <View style={styles.irr}>
+        <View style={isStacked ? styles.stackedIrr : styles.irr}>
           <AppText
             variant="figure"
             color={standing === 'loss' ? 'loss' : 'text'}
@@ -62,7 +65,7 @@ export function DealRowContent({
           <AppText
             variant="caption"
             color="secondaryText"
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
             Levered IRR
           </AppText>
         </View>
@@ -79,8 +82,15 @@ export function DealRowContent({
 }
 
 const styles = StyleSheet.create({
-  topRow: {flexDirection: 'row', gap: spacingScale.md},
-  titles: {flex: 1, gap: spacingScale.xs},
+  top: {gap: spacingScale.md},
+  topRow: {flexDirection: 'row'},
+  titles: {gap: spacingScale.xs},
+  flexible: {flex: 1},
+  stackedIrr: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacingScale.sm,
+  },
   irr: {alignItems: 'flex-end', marginTop: -2},
   bottomRow: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import {InsetNote} from '../../components/InsetNote';
 import type {InputSectionTitle} from '../../domain/inputFields';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
 import {EMPTY_FIGURE, formatCapRate, formatMoney} from '../../utils/formatters';
+import {bindMinusSigns} from '../../utils/lineBreaks';
 import {
   calculateShownAmounts,
   type ShownAmounts,
@@ -67,7 +68,9 @@ export const DerivedFigures = memo(function DerivedFigures({
           {index > 0 && ' · '}
           {label}{' '}
           <AppText variant="label" weight="semiBold">
-            {analysis ? format(analysis, currencySymbol) : EMPTY_FIGURE}
+            {analysis
+              ? bindMinusSigns(format(analysis, currencySymbol))
+              : EMPTY_FIGURE}
           </AppText>
         </Fragment>
       ))}

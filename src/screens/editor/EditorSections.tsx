@@ -127,6 +127,6 @@ export function EditorSections({
 }
 
 const styles = StyleSheet.create({
-  titleButton: {marginVertical: -spacingScale.md},
+  titleButton: {alignSelf: 'center', marginVertical: -spacingScale.md},
   footerButton: {marginVertical: -spacingScale.sm},
 });

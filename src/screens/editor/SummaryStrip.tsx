@@ -1,9 +1,8 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {HEADER_TEXT_MAX_SCALE} from '../../components/HeaderButton';
 import {useLayoutMetrics} from '../../components/useLayoutMetrics';
 import type {MetricKey} from '../../constants/metrics';
-import {spacingScale} from '../../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
 import {EMPTY_FIGURE} from '../../utils/formatters';
@@ -54,14 +53,14 @@ export function SummaryStrip({analysis, problem, onPress}: SummaryStripProps) {
             <AppText
               variant="caption"
               color="headerSecondaryText"
-              maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+              maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
               {label}
             </AppText>
             <AppText
               variant={valueVariant}
               weight="bold"
               color={index === 0 ? 'headerAction' : 'headerText'}
-              maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+              maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
               {value}
             </AppText>
           </View>
@@ -72,7 +71,7 @@ export function SummaryStrip({analysis, problem, onPress}: SummaryStripProps) {
         weight="medium"
         align="center"
         color={problem || notes ? 'headerCaution' : 'headerSecondaryText'}
-        maxFontSizeMultiplier={HEADER_TEXT_MAX_SCALE}>
+        maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
         {status}
       </AppText>
     </Pressable>

@@ -5,6 +5,7 @@ import {IconTile} from '../../components/IconTile';
 import {NoticeCard} from '../../components/NoticeCard';
 import {SectionCard} from '../../components/SectionCard';
 import {TextButton} from '../../components/TextButton';
+import {useLayoutMetrics} from '../../components/useLayoutMetrics';
 import {spacingScale} from '../../constants/tokens';
 import type {Deal} from '../../domain/deal';
 import {FREE_DEAL_LIMIT} from '../../domain/dealLimit';
@@ -20,6 +21,8 @@ type ImportPreviewProps = {
   onUnlock: () => void;
 };
 
+const MIN_FILE_NAME_WIDTH = 112;
+
 export function ImportPreview({
   fileName,
   deals,
@@ -27,6 +30,7 @@ export function ImportPreview({
   onChangeFile,
   onUnlock,
 }: ImportPreviewProps) {
+  const {textScale} = useLayoutMetrics();
   const skippedCount = deals.length - fittingCount;
   const room = fittingCount === 0 ? 'no room left' : `room for ${fittingCount}`;
   const skipNotice = {
@@ -47,13 +51,22 @@ export function ImportPreview({
         <>
           <SectionCard style={styles.fileCard}>
             <IconTile name="document-outline" />
-            <View accessible style={styles.fileTexts}>
+            <View
+              accessible
+              style={[
+                styles.fileTexts,
+                {flexBasis: MIN_FILE_NAME_WIDTH * textScale},
+              ]}>
               <AppText weight="semiBold">{fileName ?? 'Deal file'}</AppText>
               <AppText variant="label" color="secondaryText">
                 {formatCount(deals.length, 'deal')}
               </AppText>
             </View>
-            <TextButton label="Change" onPress={onChangeFile} />
+            <TextButton
+              label="Change"
+              onPress={onChangeFile}
+              style={styles.changeButton}
+            />
           </SectionCard>
           {skippedCount > 0 && (
             <NoticeCard notices={[skipNotice]}>
@@ -76,6 +89,7 @@ export function ImportPreview({
 const styles = StyleSheet.create({
   list: {padding: spacingScale.lg},
   header: {gap: spacingScale.md, marginBottom: spacingScale.md},
-  fileCard: {flexDirection: 'row', alignItems: 'center'},
-  fileTexts: {flex: 1},
+  fileCard: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  fileTexts: {flexGrow: 1},
+  changeButton: {alignSelf: 'center'},
 });

@@ -33,7 +33,7 @@ export function ImportSummary({
       title={`${formatCount(importedDeals.length, 'deal')} imported`}
       message={
         hasSkippedDeals
-          ? `${formatCount(skippedCount, 'deal')} skipped, because the free plan saves ${FREE_DEAL_LIMIT}.`
+          ? `${formatCount(skippedCount, 'deal')} skipped, because the free plan saves only ${FREE_DEAL_LIMIT} deals.`
           : successMessage
       }>
       {hasSkippedDeals && (

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PageScrollView} from '../../components/PageScrollView';
 import {TextButton} from '../../components/TextButton';
 import {spacingScale} from '../../constants/tokens';
@@ -11,6 +11,8 @@ import {SubscriptionPanel} from './SubscriptionPanel';
 
 type PaywallContentProps = {isSubscriber: boolean; freeAction?: ReactNode};
 
+const MIN_HEIGHT_WITH_FEATURES = 760;
+
 /** The Paywall's body, which the Compare tab also shows to a free user. */
 export function PaywallContent({
   isSubscriber,
@@ -19,9 +21,12 @@ export function PaywallContent({
   const navigation = useRootNavigation();
   const storeCall = useStoreCall();
   const {runningCallName} = storeCall;
+  const {height, fontScale} = useWindowDimensions();
+  // Where both do not fit, the price and its terms come before the features.
+  const fitsFeatures = height / fontScale >= MIN_HEIGHT_WITH_FEATURES;
   return (
     <PageScrollView>
-      <ProFeatureList />
+      {fitsFeatures && <ProFeatureList />}
       {isSubscriber ? (
         <SubscriptionPanel notice={storeCall.notice} />
       ) : (
@@ -46,6 +51,7 @@ export function PaywallContent({
           onPress={() => navigation.navigate('Legal', {page: 'privacy'})}
         />
       </View>
+      {!fitsFeatures && <ProFeatureList />}
     </PageScrollView>
   );
 }

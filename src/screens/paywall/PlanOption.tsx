@@ -32,12 +32,12 @@ export function PlanOption({plan, isSelected, onSelect}: PlanOptionProps) {
           color={isSelected ? 'accent' : 'secondaryText'}
         />
       </View>
-      <AppText variant="figure">
-        {plan.price}{' '}
+      <View style={styles.priceRow}>
+        <AppText variant="figure">{plan.price}</AppText>
         <AppText variant="label" color="secondaryText">
-          {`/\u00A0${plan.period}`}
+          / {plan.period}
         </AppText>
-      </AppText>
+      </View>
     </TouchTarget>
   );
 }
@@ -51,4 +51,10 @@ const styles = StyleSheet.create({
   },
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs},
   title: {flex: 1},
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacingScale.xs,
+  },
 });

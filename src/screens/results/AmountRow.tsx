@@ -1,5 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {FigureText} from '../../components/FigureText';
+import {useLayoutMetrics} from '../../components/useLayoutMetrics';
 import {spacingScale, type ColorRole} from '../../constants/tokens';
 
 type AmountRowProps = {
@@ -9,6 +11,8 @@ type AmountRowProps = {
   amountColor: ColorRole;
 };
 
+const MIN_LABEL_WIDTH = 88;
+
 /** The amount moves beneath the label when both do not fit on a line. */
 export function AmountRow({
   label,
@@ -16,22 +20,23 @@ export function AmountRow({
   isTotal,
   amountColor,
 }: AmountRowProps) {
+  const {textScale} = useLayoutMetrics();
   return (
     <View accessible style={styles.row}>
       <AppText
         weight={isTotal ? 'semiBold' : 'regular'}
         color={isTotal ? 'text' : 'secondaryText'}
-        style={styles.label}>
+        style={[styles.label, {flexBasis: MIN_LABEL_WIDTH * textScale}]}>
         {label}
       </AppText>
-      <AppText
+      <FigureText
         weight={isTotal ? 'bold' : 'regular'}
         color={amountColor}
         align="right"
         isTabular
         style={styles.amount}>
         {amount}
-      </AppText>
+      </FigureText>
     </View>
   );
 }
@@ -43,6 +48,6 @@ const styles = StyleSheet.create({
     columnGap: spacingScale.sm,
     paddingVertical: 6,
   },
-  label: {flexGrow: 1, flexBasis: '50%'},
+  label: {flexGrow: 1},
   amount: {marginLeft: 'auto', maxWidth: '100%'},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {FigureText} from '../../components/FigureText';
 import {SectionCard} from '../../components/SectionCard';
 import {usePalette} from '../../components/usePalette';
 import {spacingScale} from '../../constants/tokens';
@@ -49,9 +50,9 @@ export function CapitalStackCard({analysis}: CapitalStackCardProps) {
               color={color}
               label={`${label} · ${formatPercent(share)}`}
             />
-            <AppText variant="heading">
+            <FigureText variant="heading">
               {formatMoney(amount, currencySymbol)}
-            </AppText>
+            </FigureText>
           </View>
         ))}
       </View>

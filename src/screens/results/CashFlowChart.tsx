@@ -5,6 +5,7 @@ import {usePalette} from '../../components/usePalette';
 import {spacingScale, type ColorRole} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import {formatCompactMoney} from '../../utils/formatters';
+import {bindMinusSigns} from '../../utils/lineBreaks';
 
 type CashFlowChartProps = {
   /** `cashFlows[0]` is Year 1. */
@@ -46,7 +47,9 @@ export function CashFlowChart({cashFlows, selectedYear}: CashFlowChartProps) {
       <AppText variant="caption" color="secondaryText">
         Levered cash flow before the sale
         {!showsEveryAmount &&
-          `: ${labels[0]} in Year 1, ${labels[labels.length - 1]} in Year ${labels.length}`}
+          bindMinusSigns(
+            `\n${labels[0]} in Year 1, ${labels[labels.length - 1]} in Year ${labels.length}`,
+          )}
       </AppText>
       <View style={styles.columns}>
         {cashFlows.map((cashFlow, index) => {

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
 import {BottomSheet} from '../../components/BottomSheet';
 import {HeaderButton} from '../../components/HeaderButton';
+import {runAfterSheetCloses} from '../../components/runAfterSheetCloses';
 import {spacingScale} from '../../constants/tokens';
 import type {Deal} from '../../domain/deal';
 import {DeleteDealSheet} from '../shared/DeleteDealSheet';
@@ -28,6 +29,11 @@ export function DealMenu({deal}: DealMenuProps) {
     });
   }
 
+  function askToDelete() {
+    closeSheet();
+    runAfterSheetCloses(() => setOpenSheet('delete'));
+  }
+
   return (
     <>
       <HeaderButton
@@ -47,8 +53,8 @@ export function DealMenu({deal}: DealMenuProps) {
             <ActionButton
               label="Delete"
               icon="trash-outline"
-              variant="secondary"
-              onPress={() => setOpenSheet('delete')}
+              variant="warning"
+              onPress={askToDelete}
             />
           </View>
         </BottomSheet>

@@ -55,7 +55,7 @@ export function LockedCard({title, message, reason}: LockedCardProps) {
             </G>
           </Svg>
         </View>
-        <AppText weight="semiBold" align="center">
+        <AppText weight="semiBold" align="center" style={styles.message}>
           {message}
         </AppText>
         <ActionButton
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     gap: spacingScale.md,
     padding: spacingScale.lg,
   },
+  message: {paddingHorizontal: spacingScale.lg},
   button: {maxWidth: '100%', paddingHorizontal: spacingScale.lg},
 });

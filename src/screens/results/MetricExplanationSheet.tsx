@@ -9,6 +9,7 @@ import type {MetricKey} from '../../constants/metrics';
 import {cornerRadius, spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
+import {bindMinusSigns} from '../../utils/lineBreaks';
 import {explainMetric} from '../../utils/metricDescriptions';
 
 type MetricExplanationSheetProps = {
@@ -35,7 +36,9 @@ export function MetricExplanationSheet({
         <AppText>{metric.formula}</AppText>
         <Divider style={styles.divider} />
         <SectionTitle>This deal</SectionTitle>
-        <AppText weight="semiBold">{metric.filledFormula}</AppText>
+        <AppText weight="semiBold">
+          {bindMinusSigns(metric.filledFormula)}
+        </AppText>
         {metric.note && (
           <AppText variant="label" color="caution">
             {metric.note}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {FigureText} from '../../components/FigureText';
 import {TextButton} from '../../components/TextButton';
-import {useLayoutMetrics} from '../../components/useLayoutMetrics';
 import {spacingScale} from '../../constants/tokens';
 
 type OfferGuideRowProps = {
@@ -19,21 +19,18 @@ export function OfferGuideRow({
   action,
   isPrimary = false,
 }: OfferGuideRowProps) {
-  const {cardWidth, estimateTextWidth} = useLayoutMetrics();
-  const isLarge =
-    isPrimary && estimateTextWidth([value], 'figure') <= cardWidth;
   return (
     <View>
       <AppText aria-hidden variant="label" color="secondaryText">
         {label}
       </AppText>
       <View style={styles.valueRow}>
-        <AppText
+        <FigureText
           aria-label={`${label}: ${value}`}
-          variant={isLarge ? 'figure' : 'heading'}
+          variant={isPrimary ? 'figure' : 'heading'}
           style={styles.value}>
           {value}
-        </AppText>
+        </FigureText>
         {action && <TextButton {...action} style={styles.action} />}
       </View>
       {details.map(detail => (

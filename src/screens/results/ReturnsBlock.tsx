@@ -11,12 +11,12 @@ import {
   getIrrStanding,
   getLeveredIrrOutcome,
 } from '../../domain/underwriting/irrOutcome';
-import {joinFacts} from '../../utils/dealSummary';
 import {
   formatCount,
   formatInputPercent,
   formatMoney,
 } from '../../utils/formatters';
+import {joinFacts} from '../../utils/lineBreaks';
 import {describeMetric} from '../../utils/metricDescriptions';
 import {TargetBadge} from '../shared/TargetBadge';
 import {ExplainedMetrics} from './ExplainedMetrics';

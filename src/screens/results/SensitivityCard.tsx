@@ -34,30 +34,31 @@ export function SensitivityCard({analysis}: SensitivityCardProps) {
   );
   const cellTexts = cells.flat().map(formatSensitivityCell);
   const columnWidth =
-    estimateTextWidth([...cellTexts, ...rentGrowths], 'table') + 2 * CELL_GAP;
+    estimateTextWidth([...cellTexts, ...rentGrowths], 'tableCaption') +
+    CELL_GAP;
   const rowStyle = [styles.row, {height: ROW_HEIGHT * tableScale}];
 
   return (
     <SectionCard title="IRR sensitivity">
       <WideTable
-        labelWidth={estimateTextWidth(exitCaps, 'table') + spacingScale.xs}
+        labelWidth={estimateTextWidth(exitCaps, 'tableCaption') + 1}
         minContentWidth={columnWidth * rentGrowths.length}
         labelColumn={['Exit\ncap', ...exitCaps].map(label => (
           <View key={label} style={rowStyle}>
-            <AppText variant="table" color="secondaryText">
+            <AppText variant="tableCaption" color="secondaryText">
               {label}
             </AppText>
           </View>
         ))}>
         <View aria-hidden style={[rowStyle, styles.header]}>
-          <AppText variant="table" color="secondaryText" align="center">
+          <AppText variant="tableCaption" color="secondaryText" align="center">
             Rent growth
           </AppText>
           <View style={styles.row}>
             {rentGrowths.map(label => (
               <AppText
                 key={label}
-                variant="table"
+                variant="tableCaption"
                 color="secondaryText"
                 align="center"
                 style={styles.axisValue}>

@@ -50,7 +50,7 @@ export function SensitivityCell({
       )}
       <AppText
         aria-label={`${scenario}: ${spokenDetails.filter(Boolean).join(', ')}`}
-        variant="table"
+        variant="tableCaption"
         // Weight repeats what the colour says.
         weight={standing === 'meetsTarget' ? 'bold' : 'medium'}
         color={colors.text}>

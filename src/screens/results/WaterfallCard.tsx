@@ -1,5 +1,6 @@
 import {SectionCard} from '../../components/SectionCard';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
+import {calculateShownAmounts} from '../../utils/shownAmounts';
 import {buildSaleStatement, buildWaterfall} from '../../utils/statements';
 import {CashFlowChart} from './CashFlowChart';
 import {Statement} from './Statement';
@@ -8,12 +9,14 @@ import {WaterfallTable} from './WaterfallTable';
 type WaterfallCardProps = {analysis: DealAnalysis; selectedYear: number};
 
 export function WaterfallCard({analysis, selectedYear}: WaterfallCardProps) {
+  const cashFlows = calculateShownAmounts(analysis).years.map(
+    row => row.leveredCF,
+  );
   return (
     <SectionCard title="Levered waterfall">
-      <CashFlowChart
-        cashFlows={analysis.results.years.map(row => row.leveredCF)}
-        selectedYear={selectedYear}
-      />
+      {cashFlows.length > 1 && (
+        <CashFlowChart cashFlows={cashFlows} selectedYear={selectedYear} />
+      )}
       <WaterfallTable
         rows={buildWaterfall(analysis)}
         selectedYear={selectedYear}

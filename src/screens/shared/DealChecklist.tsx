@@ -3,7 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {SearchField} from '../../components/SearchField';
 import {TextButton} from '../../components/TextButton';
-import {spacingScale} from '../../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../../constants/tokens';
 import {MAX_UNSEARCHED_DEAL_COUNT, searchDeals} from '../../domain/dealSearch';
 import {formatCount} from '../../utils/formatters';
 import {DealChecklistRow} from './DealChecklistRow';
@@ -39,7 +39,11 @@ export function DealChecklist({selection, footer}: DealChecklistProps) {
       <View style={[styles.controls, isSearchable && styles.searchControls]}>
         {isSearchable && <SearchField query={query} onChange={setQuery} />}
         <View style={styles.countRow}>
-          <AppText variant="label" color="secondaryText" style={styles.count}>
+          <AppText
+            variant="label"
+            color="secondaryText"
+            maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}
+            style={styles.count}>
             {selection.hasEnoughSelected
               ? `${formatCount(selectedDeals.length, 'deal')} chosen`
               : `Choose at least ${MIN_SELECTED_DEAL_COUNT} deals`}

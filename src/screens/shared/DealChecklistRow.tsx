@@ -5,7 +5,7 @@ import {CardRow} from '../../components/CardRow';
 import {Icon} from '../../components/Icon';
 import {TouchTarget} from '../../components/TouchTarget';
 import {usePalette} from '../../components/usePalette';
-import {spacingScale} from '../../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {Deal} from '../../domain/deal';
 import {calculateLeveredIrrOutcome} from '../../domain/underwriting/irrOutcome';
@@ -63,7 +63,10 @@ export const DealChecklistRow = memo(function DealChecklistRow({
             </AppText>
           )}
         </View>
-        <AppText weight="semiBold" isTabular>
+        <AppText
+          weight="semiBold"
+          isTabular
+          maxFontSizeMultiplier={COMPACT_TEXT_MAX_SCALE}>
           {irr}
         </AppText>
       </TouchTarget>

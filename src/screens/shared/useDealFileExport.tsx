@@ -1,12 +1,16 @@
 import {useState} from 'react';
+import {useDebouncedCallback} from 'use-debounce';
 import {ActionButton} from '../../components/ActionButton';
 import {BottomSheet} from '../../components/BottomSheet';
 import {ButtonRow} from '../../components/ButtonRow';
+import {runAfterSheetCloses} from '../../components/runAfterSheetCloses';
 import {showToast} from '../../components/ToastHost';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Deal} from '../../domain/deal';
 import {serializeDealFile} from '../../domain/dealFile';
 import {buildFileBaseName} from '../../utils/fileName';
+
+const DOUBLE_TAP_MS = 500;
 
 export function showExportFailure(): void {
   showToast('error', "Couldn't export");
@@ -26,17 +30,25 @@ export function useDealFileExport(deals: readonly Deal[], name: string) {
     } catch {
       showExportFailure();
     }
-    // iOS presents the share sheet from this sheet, and would close both together.
-    setIsAskingAboutNotes(false);
   }
 
-  function exportFile() {
-    if (deals.some(deal => deal.notes !== undefined)) {
-      setIsAskingAboutNotes(true);
-    } else {
-      shareFile(false);
-    }
+  function answerNotesQuestion(includeNotes: boolean) {
+    setIsAskingAboutNotes(false);
+    runAfterSheetCloses(() => shareFile(includeNotes));
   }
+
+  // Not a busy state, because on iOS the share may never settle.
+  const exportFile = useDebouncedCallback(
+    () => {
+      if (deals.some(deal => deal.notes !== undefined)) {
+        setIsAskingAboutNotes(true);
+      } else {
+        shareFile(false);
+      }
+    },
+    DOUBLE_TAP_MS,
+    {leading: true, trailing: false},
+  );
 
   const notesSheet = isAskingAboutNotes && (
     <BottomSheet
@@ -47,12 +59,12 @@ export function useDealFileExport(deals: readonly Deal[], name: string) {
         <ActionButton
           label="Without notes"
           variant="secondary"
-          onPress={() => shareFile(false)}
+          onPress={() => answerNotesQuestion(false)}
         />
         <ActionButton
           label="Include notes"
           variant="secondary"
-          onPress={() => shareFile(true)}
+          onPress={() => answerNotesQuestion(true)}
         />
       </ButtonRow>
     </BottomSheet>

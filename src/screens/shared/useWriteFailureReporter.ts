@@ -11,7 +11,7 @@ const FAILURE_MESSAGES: Record<
     'Perdoor has no room for more deals. Export some, then delete them.',
   writeFailed:
     'Nothing was changed. Check that the phone has free space, then try again.',
-  notLoaded: "Your saved deals couldn't be read. Tap Retry on the Deals tab.",
+  notLoaded: "Your saved deals couldn't be read. Try again.",
   notFound: 'This deal has been deleted.',
 };
 

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 import {createSavedDealForm} from '../../../src/domain/dealForm/dealForm';
 import {evaluateDealForm} from '../../../src/domain/dealForm/formEvaluation';
-import {normalizeField} from '../../../src/domain/dealForm/formUpdates';
+import {
+  normalizeField,
+  setFieldText,
+} from '../../../src/domain/dealForm/formUpdates';
 import {INPUT_KEYS} from '../../../src/domain/inputFields';
 import {dealInputsArbitrary} from '../../support/dealArbitraries';
+import {buildInputs} from '../../support/dealBuilders';
 import {buildForm, getContent} from './formBuilders';
 
 test('opening a deal and leaving each field changes no input', () => {
@@ -88,4 +92,12 @@ test.each([
   ['🏢'.repeat(60), '🏢'.repeat(60)],
 ])('the name "%s" is saved as "%s"', (name, expectedName) => {
   expect(getContent({...buildForm(), name}).name).toBe(expectedName);
+});
+
+test('an automatic name follows the units when the deal is edited', () => {
+  const content = {name: '96-unit deal', inputs: buildInputs({units: 96})};
+
+  const form = setFieldText(createSavedDealForm('id', content), 'units', '80');
+
+  expect(getContent(form).name).toBe('80-unit deal');
 });

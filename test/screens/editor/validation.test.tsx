@@ -94,7 +94,17 @@ describe('field errors', () => {
   });
 
   test.each([
-    ['Average rent', '1.800', 'Enter an amount like 1800, 1,800.50 or 4.125M'],
+    ['Average rent', '18OO', 'Enter an amount like 1800, 1,800.50 or 4.125M'],
+    [
+      'Average rent',
+      '1.800',
+      'Thousands or decimals? Enter an amount like 1800, 1,800.50 or 4.125M',
+    ],
+    [
+      'Purchase price',
+      '4,125M',
+      'Thousands or decimals? Enter an amount like 1800, 1,800.50 or 4.125M',
+    ],
     ['Vacancy', 'five', 'Enter a number like 5.25'],
     ['Units', '12.5', 'Enter a whole number like 30'],
     ['Deal name', 'x'.repeat(61), 'Use 60 characters or fewer'],

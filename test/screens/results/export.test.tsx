@@ -6,7 +6,7 @@ import {
   queryHeading,
   renderResults,
 } from '../../support/proScreens';
-import {advanceTimers, pressButton} from '../../support/renderApp';
+import {advanceTimers, createUser, pressButton} from '../../support/renderApp';
 
 const NOTES = 'Seller is motivated';
 
@@ -17,6 +17,17 @@ function readSharedDeals(services) {
 }
 
 describe('Export file', () => {
+  test('opens one share sheet after a double tap', async () => {
+    const services = await renderResults(buildDeal());
+    const button = screen.getByRole('button', {name: 'Export file'});
+
+    await createUser().press(button);
+    await createUser().press(button);
+    await advanceTimers();
+
+    expect(services.files.sharedDealFiles.length).toBe(1);
+  });
+
   test('shares only this deal, under a safe file name', async () => {
     const deal = buildDeal({name: 'A/B: "Phase 2"'});
     const services = await renderResults(deal, {deals: [deal, buildDeal()]});
