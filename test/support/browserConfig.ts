@@ -27,7 +27,8 @@ export function createBrowserConfig(
       launchOptions: {executablePath: findChromiumPath()},
     },
     webServer: {
-      command: `vite build ${viteOptions} --logLevel warn && vite preview ${viteOptions} --port ${port} --strictPort`,
+      // In development, React Navigation warns about minified component names.
+      command: `vite build ${viteOptions} --minify ${mode === 'production'} --logLevel warn && vite preview ${viteOptions} --port ${port} --strictPort`,
       cwd: PROJECT_DIRECTORY,
       env: {NODE_ENV: mode},
       url: baseURL,

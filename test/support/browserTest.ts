@@ -3,11 +3,12 @@ import {BrowserApp} from './browserApp';
 
 export type AppOptions = {fontScale: number};
 
-/** Logged by a library, and only in a browser. */
-const LIBRARY_MESSAGE_PATTERNS: RegExp[] = [];
-
-/** A test that injects a crash throws an error with this text. */
-const INJECTED_ERROR_PATTERN = /Injected render failure/;
+const EXPECTED_MESSAGE_PATTERNS = [
+  // Reanimated reports the system setting in a development build.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+  // The error that a test throws to reach the error boundary.
+  /Injected render failure/,
+];
 
 /** `app` fails its test on a console error, a console warning or a page error. */
 export const test = base.extend<AppOptions & {app: BrowserApp}>({
@@ -23,12 +24,9 @@ export const test = base.extend<AppOptions & {app: BrowserApp}>({
 
     await runTest(new BrowserApp(page, fontScale));
 
-    const ignoredPatterns = [
-      ...LIBRARY_MESSAGE_PATTERNS,
-      INJECTED_ERROR_PATTERN,
-    ];
     const unexpectedMessages = messages.filter(
-      message => !ignoredPatterns.some(pattern => pattern.test(message)),
+      message =>
+        !EXPECTED_MESSAGE_PATTERNS.some(pattern => pattern.test(message)),
     );
     expect(unexpectedMessages, 'console and page errors').toEqual([]);
   },

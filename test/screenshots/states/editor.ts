@@ -84,6 +84,7 @@ export const EDITOR_STATES: ScreenStates = {
         'Average rent': '',
         Units: '0',
         'Purchase price': '1.800',
+        'Deal name': 'Linden Court',
       });
     },
     expectedText: 'Enter an amount like',
