@@ -68,7 +68,7 @@ for (const stateId of AUDITED_STATE_IDS) {
     await page.setViewportSize({width: 320, height: 5000});
     // It also skips text that overlaps an inactive tab, which stays rendered behind it.
     await page.addStyleTag({
-      content: '[aria-hidden=true][style*="z-index: -1"] {display: none}',
+      content: '[style*="z-index: -1"] > [aria-hidden=true] {display: none}',
     });
     await app.waitUntilSettled();
 
