@@ -71,6 +71,10 @@ const restrictedGlobals = [
     name,
     message: 'The app makes no network request.',
   })),
+  ...['global', 'globalThis'].map(name => ({
+    name,
+    message: 'Name a global directly, so that these rules can check it.',
+  })),
   ...['TextDecoder', 'structuredClone', 'crypto', 'Buffer'].map(name => ({
     name,
     message: 'Hermes does not provide this global.',

@@ -1,7 +1,7 @@
 import {FileTooLargeError} from '../../src/services/fileErrors';
 import type {FileService, IncomingFile} from '../../src/services/FileService';
 
-export type BrowserFileService = FileService & {
+type BrowserFileService = FileService & {
   /** Delivers `file` as if another app had opened it in this one. */
   openFile(file: IncomingFile): void;
 };

@@ -19,7 +19,7 @@ import {createGate} from './gate';
 export type FakeBillingMode =
   'normal' | 'slow' | 'offline' | 'refusing' | 'cancelled' | 'pending';
 
-export type FakeBillingService = BillingService & {
+type FakeBillingService = BillingService & {
   setMode(mode: FakeBillingMode): void;
   /** Starts or ends a subscription outside the app. */
   setIsPro(isPro: boolean): void;

@@ -1,5 +1,5 @@
 /** A clock that moves only when it is set or advanced. */
-export type FakeClock = {
+type FakeClock = {
   getCurrentTime(): Date;
   setTime(time: Date | string): void;
   advanceTime(durationMs: number): void;

@@ -1,6 +1,6 @@
 import type {ConnectivityService} from '../../src/services/ConnectivityService';
 
-export type FakeConnectivityService = ConnectivityService & {
+type FakeConnectivityService = ConnectivityService & {
   setIsOffline(isOffline: boolean): void;
 };
 

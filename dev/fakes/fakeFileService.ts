@@ -3,7 +3,7 @@ import {FileTooLargeError} from '../../src/services/fileErrors';
 import type {FileService, IncomingFile} from '../../src/services/FileService';
 import {createGate} from './gate';
 
-export type FakeFileService = FileService & {
+type FakeFileService = FileService & {
   sharedDealFiles: {baseName: string; text: string}[];
   sharedPdfs: {baseName: string; html: string}[];
   /** Each `pickFile` takes the oldest queued file; with none, it cancels. */

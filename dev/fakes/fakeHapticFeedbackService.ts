@@ -3,7 +3,7 @@ import type {
   HapticFeedbackService,
 } from '../../src/services/HapticFeedbackService';
 
-export type FakeHapticFeedbackService = HapticFeedbackService & {
+type FakeHapticFeedbackService = HapticFeedbackService & {
   playedEvents: HapticEvent[];
 };
 

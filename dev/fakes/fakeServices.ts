@@ -31,7 +31,7 @@ function createDefaultFakes() {
   };
 }
 
-export type FakeServices = ReturnType<typeof createDefaultFakes>;
+type FakeServices = ReturnType<typeof createDefaultFakes>;
 
 /**
  * Assembles `AppServices` from fakes. The default ids restart with the process,

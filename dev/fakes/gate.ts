@@ -1,5 +1,5 @@
 /** Keeps asynchronous calls pending on demand. */
-export type Gate = {
+type Gate = {
   /** Blocks `waitUntilOpen` until the returned function is called. */
   close(): () => void;
   waitUntilOpen(): Promise<void>;

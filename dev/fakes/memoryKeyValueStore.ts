@@ -4,7 +4,7 @@ import {createGate} from './gate';
 /** True affects every key, a list only those keys, and false none. */
 type FailingKeys = boolean | readonly string[];
 
-export type MemoryKeyValueStore = KeyValueStore & {
+type MemoryKeyValueStore = KeyValueStore & {
   /** The live contents. */
   values: Record<string, string>;
   setReadFailure(keys: FailingKeys): void;

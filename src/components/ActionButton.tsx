@@ -47,9 +47,9 @@ export function ActionButton({
   return (
     <TouchTarget
       aria-label={label}
-      aria-busy={isBusy}
+      isBusy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : onPress}
+      onPress={onPress}
       style={[
         styles.button,
         {backgroundColor: palette[fill], borderColor: palette[border]},

@@ -50,9 +50,9 @@ export function HeaderButton({
   return (
     <TouchTarget
       aria-label={label}
-      aria-busy={isBusy}
+      isBusy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : onPress}
+      onPress={onPress}
       style={[
         styles.button,
         hasFill && {backgroundColor: palette.headerControl},

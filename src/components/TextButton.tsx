@@ -42,7 +42,7 @@ export function TextButton({
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
-      aria-busy={isBusy}
+      isBusy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, style]}>

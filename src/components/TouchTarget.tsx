@@ -9,13 +9,22 @@ import {MIN_TOUCH_SIZE} from '../constants/tokens';
 
 type TouchTargetProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
+  /** Ignores presses without looking disabled. */
+  isBusy?: boolean;
 };
 
 /** A button of at least the minimum touch size that dims while pressed. */
-export function TouchTarget({style, ...pressableProps}: TouchTargetProps) {
+export function TouchTarget({
+  style,
+  isBusy,
+  onPress,
+  ...pressableProps
+}: TouchTargetProps) {
   return (
     <Pressable
       role="button"
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
       style={({pressed}) => [
         styles.target,
         style,

@@ -1,4 +1,4 @@
-export type MethodTopic = {title: string; paragraphs: string[]};
+type MethodTopic = {title: string; paragraphs: string[]};
 
 /** The text of the "How returns are calculated" page. */
 export const METHOD_TOPICS: MethodTopic[] = [

@@ -1,9 +1,9 @@
 import type {DealFigures} from '../domain/underwriting/dealAnalysis';
-import type {ShownAmounts} from '../utils/shownAmounts';
+import type {DisplayedAmounts} from '../utils/displayedAmounts';
 
 export type FormulaContext = DealFigures & {
   /** The amounts as the statements show them. */
-  shown: ShownAmounts;
+  displayed: DisplayedAmounts;
   /** The metric's formatted value. */
   value: string;
   formatAmount: (amount: number) => string;

@@ -9,11 +9,11 @@ import {
   formatMultiple,
   formatPercent,
 } from '../utils/formatters';
-import {calculateShownNoi} from '../utils/shownAmounts';
+import {calculateDisplayedNoi} from '../utils/displayedAmounts';
 import {explainNoDebtService, type MetricDefinition} from './metricDefinition';
 
-function calculateShownInPlaceNoi(inputs: DealInputs): number {
-  return calculateShownNoi({...inputs, rentPremiumMonthly: 0}, 1);
+function calculateDisplayedInPlaceNoi(inputs: DealInputs): number {
+  return calculateDisplayedNoi({...inputs, rentPremiumMonthly: 0}, 1);
 }
 
 export const RATIO_METRICS = {
@@ -24,8 +24,8 @@ export const RATIO_METRICS = {
     formula: 'In-place NOI ÷ purchase price',
     getValue: ({metrics}) => metrics.goingInCapRate,
     formatValue: formatCapRate,
-    fillFormula: ({inputs, shown, value, formatAmount}) =>
-      `${formatAmount(calculateShownInPlaceNoi(inputs))} ÷ ${formatAmount(shown.price)} = ${value}`,
+    fillFormula: ({inputs, displayed, value, formatAmount}) =>
+      `${formatAmount(calculateDisplayedInPlaceNoi(inputs))} ÷ ${formatAmount(displayed.price)} = ${value}`,
   },
   pricePerUnit: {
     label: 'Price per unit',
@@ -34,8 +34,8 @@ export const RATIO_METRICS = {
     formula: 'Purchase price ÷ units',
     getValue: ({metrics}) => metrics.pricePerUnit,
     formatValue: formatMoney,
-    fillFormula: ({inputs, shown, value, formatAmount}) =>
-      `${formatAmount(shown.price)} ÷ ${formatCount(inputs.units, 'unit')} = ${value}`,
+    fillFormula: ({inputs, displayed, value, formatAmount}) =>
+      `${formatAmount(displayed.price)} ÷ ${formatCount(inputs.units, 'unit')} = ${value}`,
   },
   expenseRatioY1: {
     label: 'Expense ratio',
@@ -44,8 +44,8 @@ export const RATIO_METRICS = {
     formula: 'Year 1 operating expenses ÷ effective gross income',
     getValue: ({metrics}) => metrics.expenseRatioY1,
     formatValue: value => formatPercent(value),
-    fillFormula: ({shown, value, formatAmount}) =>
-      `${formatAmount(shown.years[0].opex)} ÷ ${formatAmount(shown.years[0].egi)} = ${value}`,
+    fillFormula: ({displayed, value, formatAmount}) =>
+      `${formatAmount(displayed.years[0].opex)} ÷ ${formatAmount(displayed.years[0].egi)} = ${value}`,
     explainNull: () => 'The property collects no income.',
   },
   debtYield: {
@@ -55,8 +55,8 @@ export const RATIO_METRICS = {
     formula: 'In-place NOI ÷ loan',
     getValue: ({metrics}) => metrics.debtYield,
     formatValue: value => formatPercent(value),
-    fillFormula: ({inputs, shown, value, formatAmount}) =>
-      `${formatAmount(calculateShownInPlaceNoi(inputs))} ÷ ${formatAmount(shown.loanAmount)} = ${value}`,
+    fillFormula: ({inputs, displayed, value, formatAmount}) =>
+      `${formatAmount(calculateDisplayedInPlaceNoi(inputs))} ÷ ${formatAmount(displayed.loanAmount)} = ${value}`,
     explainNull: explainNoDebtService,
   },
   lenderDscr: {
@@ -67,9 +67,9 @@ export const RATIO_METRICS = {
       '(In-place NOI − capex reserve) ÷ a year of amortizing payments (over 30 years for an interest-only loan)',
     getValue: ({metrics}) => metrics.lenderDscr,
     formatValue: formatMultiple,
-    fillFormula: ({inputs, results, shown, value, formatAmount}) => {
+    fillFormula: ({inputs, results, displayed, value, formatAmount}) => {
       const payments = results.loanAmount * calculateLoanConstant(inputs);
-      return `(${formatAmount(calculateShownInPlaceNoi(inputs))} − ${formatAmount(shown.years[0].capexReserve)}) ÷ ${formatAmount(payments)} = ${value}`;
+      return `(${formatAmount(calculateDisplayedInPlaceNoi(inputs))} − ${formatAmount(displayed.years[0].capexReserve)}) ÷ ${formatAmount(payments)} = ${value}`;
     },
     explainNull: explainNoDebtService,
   },
@@ -80,9 +80,9 @@ export const RATIO_METRICS = {
     formula: 'The lowest NOI ÷ debt service of any year',
     getValue: ({metrics}) => metrics.lowestDscr,
     formatValue: formatMultiple,
-    fillFormula: ({metrics, shown, value, formatAmount}) => {
+    fillFormula: ({metrics, displayed, value, formatAmount}) => {
       const year = metrics.lowestDscrYear ?? 1;
-      const {noi, debtService} = shown.years[year - 1];
+      const {noi, debtService} = displayed.years[year - 1];
       return `Year ${year}: ${formatAmount(noi)} ÷ ${formatAmount(debtService)} = ${value}`;
     },
     explainNull: explainNoDebtService,
@@ -95,8 +95,8 @@ export const RATIO_METRICS = {
       'Year 1 (operating expenses + debt service) ÷ (gross potential rent + other income)',
     getValue: ({metrics}) => metrics.breakEvenOccupancyY1,
     formatValue: value => formatPercent(value),
-    fillFormula: ({shown, value, formatAmount}) => {
-      const {opex, debtService, gpr, otherIncome} = shown.years[0];
+    fillFormula: ({displayed, value, formatAmount}) => {
+      const {opex, debtService, gpr, otherIncome} = displayed.years[0];
       return `(${formatAmount(opex)} + ${formatAmount(debtService)}) ÷ (${formatAmount(gpr)} + ${formatAmount(otherIncome)}) = ${value}`;
     },
   },
@@ -108,9 +108,10 @@ export const RATIO_METRICS = {
       'NOI of the year after the sale × (1 − sale costs) ÷ (equity + loan payoff − levered cash flow of all years)',
     getValue: ({metrics}) => metrics.breakEvenExitCap,
     formatValue: formatCapRate,
-    fillFormula: ({inputs, shown, value, formatAmount}) => {
-      const exitNoi = calculateShownNoi(inputs, inputs.holdYears + 1);
-      const required = shown.equity + shown.loanPayoff - shown.totalLeveredCF;
+    fillFormula: ({inputs, displayed, value, formatAmount}) => {
+      const exitNoi = calculateDisplayedNoi(inputs, inputs.holdYears + 1);
+      const required =
+        displayed.equity + displayed.loanPayoff - displayed.totalLeveredCF;
       return `${formatAmount(exitNoi)} × (1 − ${formatInputPercent(inputs.saleCostPct)}) ÷ ${formatAmount(required)} = ${value}`;
     },
     explainNull: ({results}) =>
@@ -125,9 +126,9 @@ export const RATIO_METRICS = {
     formula: 'NOI of the first year after the renovation ÷ total uses',
     getValue: ({metrics}) => metrics.yieldOnCost,
     formatValue: formatCapRate,
-    fillFormula: ({inputs, shown, value, formatAmount}) => {
+    fillFormula: ({inputs, displayed, value, formatAmount}) => {
       const year = getStabilizedYear(inputs);
-      return `Year ${year}: ${formatAmount(calculateShownNoi(inputs, year))} ÷ ${formatAmount(shown.totalUses)} = ${value}`;
+      return `Year ${year}: ${formatAmount(calculateDisplayedNoi(inputs, year))} ÷ ${formatAmount(displayed.totalUses)} = ${value}`;
     },
     explainNull: () => 'This deal has no renovation premium.',
   },

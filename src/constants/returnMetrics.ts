@@ -69,7 +69,7 @@ export const RETURN_METRICS = {
     formatValue: formatIrr,
     getNote: ({results}) => describeNullIrr(getLeveredIrrOutcome(results)),
     fillFormula: context => {
-      const {equity, totalLeveredCF, netSaleProceeds} = context.shown;
+      const {equity, totalLeveredCF, netSaleProceeds} = context.displayed;
       return fillIrrFormula(context, equity, totalLeveredCF, netSaleProceeds);
     },
     explainNull: ({results}) => explainNullIrr(getLeveredIrrOutcome(results)),
@@ -84,7 +84,7 @@ export const RETURN_METRICS = {
     formatValue: formatIrr,
     getNote: ({results}) => describeNullIrr(getUnleveredIrrOutcome(results)),
     fillFormula: context => {
-      const {totalUses, years, salePrice, saleCosts} = context.shown;
+      const {totalUses, years, salePrice, saleCosts} = context.displayed;
       const cashFlow = sumAmounts(years.map(row => row.unleveredCF));
       return fillIrrFormula(
         context,
@@ -103,11 +103,11 @@ export const RETURN_METRICS = {
     getValue: ({results}) => results.equityMultiple,
     formatValue: formatMultiple,
     getNote: describeNetEquityMultiple,
-    fillFormula: ({shown, value, formatAmount}) => {
+    fillFormula: ({displayed, value, formatAmount}) => {
       const distributions = sumAmounts(
-        shown.leveredCashFlows.filter(flow => flow > 0),
+        displayed.leveredCashFlows.filter(flow => flow > 0),
       );
-      return `${formatAmount(distributions)} ÷ ${formatAmount(shown.equity)} = ${value}`;
+      return `${formatAmount(distributions)} ÷ ${formatAmount(displayed.equity)} = ${value}`;
     },
     explainNull: explainNoEquity,
   },
@@ -118,9 +118,9 @@ export const RETURN_METRICS = {
     formula: 'Levered cash flow of all years + net sale proceeds − equity',
     getValue: ({results}) => results.totalProfit,
     formatValue: formatCompactMoney,
-    fillFormula: ({shown, formatAmount}) => {
-      const operator = shown.netSaleProceeds < 0 ? '−' : '+';
-      return `${formatAmount(shown.totalLeveredCF)} ${operator} ${formatAmount(Math.abs(shown.netSaleProceeds))} − ${formatAmount(shown.equity)} = ${formatAmount(shown.totalProfit)}`;
+    fillFormula: ({displayed, formatAmount}) => {
+      const operator = displayed.netSaleProceeds < 0 ? '−' : '+';
+      return `${formatAmount(displayed.totalLeveredCF)} ${operator} ${formatAmount(Math.abs(displayed.netSaleProceeds))} − ${formatAmount(displayed.equity)} = ${formatAmount(displayed.totalProfit)}`;
     },
     explainNull: explainNoEquity,
   },
@@ -131,8 +131,8 @@ export const RETURN_METRICS = {
     formula: 'Year 1 levered cash flow ÷ equity',
     getValue: ({results}) => results.cocY1,
     formatValue: value => formatPercent(value),
-    fillFormula: ({shown, value, formatAmount}) =>
-      `${formatAmount(shown.years[0].leveredCF)} ÷ ${formatAmount(shown.equity)} = ${value}`,
+    fillFormula: ({displayed, value, formatAmount}) =>
+      `${formatAmount(displayed.years[0].leveredCF)} ÷ ${formatAmount(displayed.equity)} = ${value}`,
     explainNull: explainNoEquity,
   },
   dscrY1: {
@@ -142,8 +142,8 @@ export const RETURN_METRICS = {
     formula: 'Year 1 NOI ÷ Year 1 debt service',
     getValue: ({results}) => results.dscrY1,
     formatValue: formatMultiple,
-    fillFormula: ({shown, value, formatAmount}) =>
-      `${formatAmount(shown.years[0].noi)} ÷ ${formatAmount(shown.years[0].debtService)} = ${value}`,
+    fillFormula: ({displayed, value, formatAmount}) =>
+      `${formatAmount(displayed.years[0].noi)} ÷ ${formatAmount(displayed.years[0].debtService)} = ${value}`,
     explainNull: explainNoDebtService,
   },
   affoYieldY1: {
@@ -153,9 +153,9 @@ export const RETURN_METRICS = {
     formula: 'Year 1 (NOI − interest − capex reserve) ÷ equity',
     getValue: ({results}) => results.affoYieldY1,
     formatValue: value => formatPercent(value),
-    fillFormula: ({shown, value, formatAmount}) => {
-      const {noi, interest, capexReserve} = shown.years[0];
-      return `(${[noi, interest, capexReserve].map(formatAmount).join(' − ')}) ÷ ${formatAmount(shown.equity)} = ${value}`;
+    fillFormula: ({displayed, value, formatAmount}) => {
+      const {noi, interest, capexReserve} = displayed.years[0];
+      return `(${[noi, interest, capexReserve].map(formatAmount).join(' − ')}) ÷ ${formatAmount(displayed.equity)} = ${value}`;
     },
     explainNull: explainNoEquity,
   },

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useServices} from '../contexts/ServicesContext';
 import {useIsAppReady} from '../contexts/useIsAppReady';
-import {useFileImport} from '../screens/shared/useFileImport';
+import {useFileImport} from '../screens/common/useFileImport';
 
 /** Shows the import preview, above any open screen, when another app opens a file. */
 export function useOpenedFiles(): void {

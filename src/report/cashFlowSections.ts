@@ -4,7 +4,10 @@ import {
   formatInputPercent,
   formatMoney,
 } from '../utils/formatters';
-import {calculateShownAmounts, calculateShownNoi} from '../utils/shownAmounts';
+import {
+  calculateDisplayedAmounts,
+  calculateDisplayedNoi,
+} from '../utils/displayedAmounts';
 import {
   buildProfitStatement,
   buildSaleStatement,
@@ -28,7 +31,7 @@ const MAX_FULL_SIZE_LENGTH = 12;
 
 /** One bar a year, on a common zero line. */
 function renderCashFlowChart(figures: DealFigures): Markup {
-  const amounts = calculateShownAmounts(figures).years.map(
+  const amounts = calculateDisplayedAmounts(figures).years.map(
     row => row.leveredCF,
   );
   const highest = Math.max(0, ...amounts);
@@ -96,7 +99,7 @@ export function renderSale(
 ): Markup {
   const {inputs} = figures;
   const exitYear = inputs.holdYears + 1;
-  const exitNoi = calculateShownNoi(inputs, exitYear);
+  const exitNoi = calculateDisplayedNoi(inputs, exitYear);
   return renderSection(
     `Sale at end of Year ${inputs.holdYears}`,
     null,

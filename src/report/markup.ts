@@ -4,7 +4,7 @@ import escapeHtml from 'escape-html';
 export type Markup = {html: string};
 
 /** A string is text. Null renders nothing. */
-export type MarkupChild = Markup | string | null;
+type MarkupChild = Markup | string | null;
 
 function renderChild(child: MarkupChild): string {
   return typeof child === 'string' ? escapeHtml(child) : (child?.html ?? '');

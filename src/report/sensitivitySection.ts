@@ -4,7 +4,7 @@ import {
   SENSITIVITY_BASE_INDEX,
 } from '../domain/underwriting/sensitivity';
 import {formatInputPercent} from '../utils/formatters';
-import {describeNullIrr, formatSensitivityCell} from '../utils/irrMessages';
+import {formatSensitivityCell, listNullIrrCauses} from '../utils/irrMessages';
 import {
   renderBlock,
   renderCell,
@@ -17,9 +17,7 @@ import {
 /** The grid has no target colours: the report's reader must not learn the target. */
 export function renderSensitivity(inputs: DealInputs): Markup {
   const {exitCapPcts, rentGrowthPcts, cells} = calculateSensitivity(inputs);
-  const nullCauses = new Set(
-    cells.flat().flatMap(cell => (cell && describeNullIrr(cell)) ?? []),
-  );
+  const nullCauses = listNullIrrCauses(cells);
   const renderExitCapRow = (exitCapPct: number, rowIndex: number) =>
     renderRow(
       '',

@@ -6,7 +6,7 @@ import {
 import type {DealFigures} from '../domain/underwriting/dealAnalysis';
 import {formatMoney, formatPercent} from '../utils/formatters';
 import {describeMetric} from '../utils/metricDescriptions';
-import {calculateShownAmounts} from '../utils/shownAmounts';
+import {calculateDisplayedAmounts} from '../utils/displayedAmounts';
 import {
   buildCapitalStack,
   buildOperatingSummary,
@@ -34,7 +34,10 @@ function renderMetric(
   // The screens abbreviate the profit; the report gives the statements' amount.
   const text =
     key === 'totalProfit'
-      ? formatMoney(calculateShownAmounts(figures).totalProfit, currencySymbol)
+      ? formatMoney(
+          calculateDisplayedAmounts(figures).totalProfit,
+          currencySymbol,
+        )
       : value;
   return renderBlock(
     'metric',

@@ -7,7 +7,7 @@ import {
 } from './entitlementStore';
 import {createSettingsStore, type SettingsStore} from './settingsStore';
 
-export type AppStores = {
+type AppStores = {
   dealStore: DealStore;
   draftStore: DraftStore;
   entitlementStore: EntitlementStore;

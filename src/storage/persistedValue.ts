@@ -4,7 +4,7 @@ import {createObservable, type Observable} from './observable';
 import {backUpRawValue, MAX_VALUE_BYTES} from './rawValues';
 import {createTaskQueue} from './taskQueue';
 
-export type PersistedValue<Value> = Observable<Value> & {
+type PersistedValue<Value> = Observable<Value> & {
   /** Reads the key, unless a read has already succeeded. Never rejects. */
   load(): Promise<void>;
   /**

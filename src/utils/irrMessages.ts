@@ -1,7 +1,7 @@
 import type {IrrOutcome, NullIrrCause} from '../domain/underwriting/irrOutcome';
 import {EMPTY_FIGURE, formatIrr} from './formatters';
 
-export const NULL_IRR_MESSAGES: Record<NullIrrCause, string> = {
+const NULL_IRR_MESSAGES: Record<NullIrrCause, string> = {
   equityNotRecovered: 'The equity is not recovered',
   aboveRange: 'Above 1000%',
   noEquity: 'Equity must be positive',
@@ -14,4 +14,12 @@ export function describeNullIrr({nullCause}: IrrOutcome): string | null {
 
 export function formatSensitivityCell(cell: IrrOutcome | null): string {
   return cell === null ? EMPTY_FIGURE : formatIrr(cell.irr);
+}
+
+/** Each distinct cause of an "n/a" in the sensitivity grid. */
+export function listNullIrrCauses(cells: (IrrOutcome | null)[][]): string[] {
+  const causes = cells
+    .flat()
+    .flatMap(cell => (cell && describeNullIrr(cell)) ?? []);
+  return [...new Set(causes)];
 }

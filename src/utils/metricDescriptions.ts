@@ -1,9 +1,9 @@
 import {METRICS, type MetricKey} from '../constants/metrics';
 import type {DealFigures} from '../domain/underwriting/dealAnalysis';
 import {formatMoney} from './formatters';
-import {calculateShownAmounts} from './shownAmounts';
+import {calculateDisplayedAmounts} from './displayedAmounts';
 
-export type MetricSummary = {
+type MetricSummary = {
   key: MetricKey;
   label: string;
   value: string;
@@ -11,7 +11,7 @@ export type MetricSummary = {
   note: string | null;
 };
 
-export type MetricExplanation = MetricSummary & {
+type MetricExplanation = MetricSummary & {
   explanation: string;
   formula: string;
   /** The formula with this deal's figures, or why the metric is undefined. */
@@ -46,7 +46,7 @@ export function explainMetric(
         'The amounts are too small for this figure to mean anything.')
       : fillFormula({
           ...figures,
-          shown: calculateShownAmounts(figures),
+          displayed: calculateDisplayedAmounts(figures),
           value: summary.value,
           formatAmount: amount => formatMoney(amount, currencySymbol),
         });

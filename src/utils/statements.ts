@@ -1,7 +1,10 @@
 import {roundToDigits} from '../domain/rounding';
 import type {DealFigures} from '../domain/underwriting/dealAnalysis';
 import {PERCENT_DIGITS} from '../domain/underwriting/precision';
-import {calculateShownAmounts, type ShownAmounts} from './shownAmounts';
+import {
+  calculateDisplayedAmounts,
+  type DisplayedAmounts,
+} from './displayedAmounts';
 
 /** `amount` is in whole currency units. A deduction is negative. */
 export type StatementRow = {label: string; amount: number; isTotal: boolean};
@@ -16,13 +19,13 @@ export type CapitalLayer = {
   share: number;
 };
 
-export type CapitalStack = {
+type CapitalStack = {
   total: number;
   debt: CapitalLayer;
   equity: CapitalLayer;
 };
 
-type ShownYear = ShownAmounts['years'][number];
+type DisplayedYear = DisplayedAmounts['years'][number];
 
 const DEBT_LABEL = 'Senior debt';
 const EQUITY_LABEL = 'Equity';
@@ -45,7 +48,7 @@ export function buildOperatingSummary(
   figures: DealFigures,
   year: number,
 ): StatementRow[] {
-  const row = calculateShownAmounts(figures).years[year - 1];
+  const row = calculateDisplayedAmounts(figures).years[year - 1];
   return [
     buildLine('Gross potential rent (GPR)', row.gpr),
     buildLine('Other income', row.otherIncome),
@@ -63,37 +66,37 @@ export function buildSourcesAndUses(figures: DealFigures): {
   sources: StatementRow[];
   uses: StatementRow[];
 } {
-  const shown = calculateShownAmounts(figures);
+  const displayed = calculateDisplayedAmounts(figures);
   return {
     sources: [
-      buildLine(DEBT_LABEL, shown.loanAmount),
-      buildLine(EQUITY_LABEL, shown.equity),
-      buildTotal('Total sources', shown.totalUses),
+      buildLine(DEBT_LABEL, displayed.loanAmount),
+      buildLine(EQUITY_LABEL, displayed.equity),
+      buildTotal('Total sources', displayed.totalUses),
     ],
     uses: [
-      buildLine('Purchase price', shown.price),
-      buildLine('Closing costs', shown.closingCosts),
-      buildLine('Loan fee', shown.loanFee),
-      buildLine('Capex budget', shown.capexBudget),
-      buildTotal('Total uses', shown.totalUses),
+      buildLine('Purchase price', displayed.price),
+      buildLine('Closing costs', displayed.closingCosts),
+      buildLine('Loan fee', displayed.loanFee),
+      buildLine('Capex budget', displayed.capexBudget),
+      buildTotal('Total uses', displayed.totalUses),
     ],
   };
 }
 
 export function buildCapitalStack(figures: DealFigures): CapitalStack {
   const {loanAmount, totalUses} = figures.results;
-  const shown = calculateShownAmounts(figures);
+  const displayed = calculateDisplayedAmounts(figures);
   const shareDigits = PERCENT_DIGITS + 2;
   const debtShare = roundToDigits(loanAmount / totalUses, shareDigits);
   const equityShare = roundToDigits(1 - debtShare, shareDigits);
   return {
-    total: shown.totalUses,
-    debt: {label: DEBT_LABEL, amount: shown.loanAmount, share: debtShare},
-    equity: {label: EQUITY_LABEL, amount: shown.equity, share: equityShare},
+    total: displayed.totalUses,
+    debt: {label: DEBT_LABEL, amount: displayed.loanAmount, share: debtShare},
+    equity: {label: EQUITY_LABEL, amount: displayed.equity, share: equityShare},
   };
 }
 
-function buildWaterfallColumn(row: ShownYear): StatementRow[] {
+function buildWaterfallColumn(row: DisplayedYear): StatementRow[] {
   return [
     buildLine('NOI', row.noi),
     buildDeduction('Interest', row.interest),
@@ -109,7 +112,7 @@ function buildWaterfallColumn(row: ShownYear): StatementRow[] {
 /** From NOI to levered cash flow for each year, then the closing loan balance. */
 export function buildWaterfall(figures: DealFigures): WaterfallRow[] {
   const columns =
-    calculateShownAmounts(figures).years.map(buildWaterfallColumn);
+    calculateDisplayedAmounts(figures).years.map(buildWaterfallColumn);
   return columns[0].map(({label, isTotal}, rowIndex) => ({
     label,
     isTotal,
@@ -118,21 +121,21 @@ export function buildWaterfall(figures: DealFigures): WaterfallRow[] {
 }
 
 export function buildSaleStatement(figures: DealFigures): StatementRow[] {
-  const shown = calculateShownAmounts(figures);
+  const displayed = calculateDisplayedAmounts(figures);
   return [
-    buildLine('Sale price', shown.salePrice),
-    buildDeduction('Sale costs', shown.saleCosts),
-    buildDeduction('Loan payoff', shown.loanPayoff),
-    buildTotal('Net sale proceeds', shown.netSaleProceeds),
+    buildLine('Sale price', displayed.salePrice),
+    buildDeduction('Sale costs', displayed.saleCosts),
+    buildDeduction('Loan payoff', displayed.loanPayoff),
+    buildTotal('Net sale proceeds', displayed.netSaleProceeds),
   ];
 }
 
 export function buildProfitStatement(figures: DealFigures): StatementRow[] {
-  const shown = calculateShownAmounts(figures);
+  const displayed = calculateDisplayedAmounts(figures);
   return [
-    buildDeduction('Equity invested', shown.equity),
-    buildLine('Levered cash flow, all years', shown.totalLeveredCF),
-    buildLine('Net sale proceeds', shown.netSaleProceeds),
-    buildTotal('Total profit', shown.totalProfit),
+    buildDeduction('Equity invested', displayed.equity),
+    buildLine('Levered cash flow, all years', displayed.totalLeveredCF),
+    buildLine('Net sale proceeds', displayed.netSaleProceeds),
+    buildTotal('Total profit', displayed.totalProfit),
   ];
 }

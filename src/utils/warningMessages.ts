@@ -7,7 +7,7 @@ import {
   formatMultiple,
 } from './formatters';
 
-export type WarningMessage = {title: string; sentence: string};
+type WarningMessage = {title: string; sentence: string};
 
 /** "Year 5", "Years 1 and 2", "Years 1–3, 7 and 9". `years` must ascend. */
 function formatYearList(years: readonly number[]): string {

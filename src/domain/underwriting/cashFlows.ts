@@ -37,7 +37,7 @@ export type Sale = {
   netSaleProceeds: number;
 };
 
-export type Projection = {
+type Projection = {
   capitalization: Capitalization;
   years: YearRow[];
   sale: Sale;

@@ -28,7 +28,7 @@ export const AVERAGED_INPUT_KEYS = INPUT_KEYS.filter(
   key => !PROPERTY_SPECIFIC_KEYS.includes(key),
 );
 
-export type CompExclusions = {
+type CompExclusions = {
   /** Comps left out of the mean of every loan term. */
   cashDealCount: number;
   /** Comps left out of the mean of `amortYears` because another one amortizes. */

@@ -1,7 +1,7 @@
 import type {DealInputs} from '../deal';
 import {projectDeal, sumAmounts} from './cashFlows';
 import {calculateEquityIrr, type DealResults} from './dealResults';
-import {isBelowAsShown, PERCENT_DIGITS} from './precision';
+import {isBelowAsDisplayed, PERCENT_DIGITS} from './precision';
 
 export type NullIrrCause = 'equityNotRecovered' | 'aboveRange' | 'noEquity';
 
@@ -62,10 +62,10 @@ export function getIrrStanding(
   if (irr === null) {
     return nullCause === 'aboveRange' ? 'meetsTarget' : 'loss';
   }
-  if (isBelowAsShown(irr * 100, 0, PERCENT_DIGITS)) {
+  if (isBelowAsDisplayed(irr * 100, 0, PERCENT_DIGITS)) {
     return 'loss';
   }
-  return isBelowAsShown(irr * 100, targetIrrPct, PERCENT_DIGITS)
+  return isBelowAsDisplayed(irr * 100, targetIrrPct, PERCENT_DIGITS)
     ? 'belowTarget'
     : 'meetsTarget';
 }

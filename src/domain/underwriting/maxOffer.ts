@@ -9,7 +9,7 @@ const TARGET_IRR_TOLERANCE = 1e-4;
 export type NoOfferReason =
   'noSupportedLoan' | 'targetUnreachable' | 'unreliableIrr';
 
-export type MaxOffer =
+type MaxOffer =
   | {ok: true; price: number; ltvPct: number}
   | {ok: false; reason: NoOfferReason};
 

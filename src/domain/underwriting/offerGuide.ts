@@ -15,7 +15,7 @@ const TRIAL_LTV_DIGIT_COUNTS = [LTV_DIGITS, 2, 3, 4, 6, 9];
 
 export type NoLoanReason = 'cashDeal' | 'noSupportedLoan';
 
-export type PriceGuide =
+type PriceGuide =
   | {
       ok: true;
       /** Rounded down for display. */
@@ -25,7 +25,7 @@ export type PriceGuide =
     }
   | {ok: false; reason: NoOfferReason};
 
-export type LoanGuide =
+type LoanGuide =
   | {
       ok: true;
       /** Rounded down for display. */

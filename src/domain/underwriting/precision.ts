@@ -8,7 +8,7 @@ export const CAP_RATE_DIGITS = 2;
 export const MULTIPLE_DIGITS = 2;
 
 /** Compares two figures as the user reads them, at `fractionDigits`. */
-export function isBelowAsShown(
+export function isBelowAsDisplayed(
   value: number,
   threshold: number,
   fractionDigits: number,

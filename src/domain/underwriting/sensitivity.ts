@@ -16,7 +16,7 @@ const RENT_GROWTH_OFFSETS_PCT = [-2, -1, 0, 1, 2];
 export const SENSITIVITY_BASE_INDEX = 2;
 
 /** Both axes ascend. Both grids are indexed `[exitCapIndex][rentGrowthIndex]`. */
-export type Sensitivity = {
+type Sensitivity = {
   exitCapPcts: number[];
   rentGrowthPcts: number[];
   leveredIrrs: (number | null)[][];

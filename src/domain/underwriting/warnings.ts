@@ -1,7 +1,11 @@
 import {roundToDigits} from '../rounding';
 import type {DealAnalysis} from './dealAnalysis';
 import {hasRenovationPremium} from './operations';
-import {CAP_RATE_DIGITS, isBelowAsShown, MULTIPLE_DIGITS} from './precision';
+import {
+  CAP_RATE_DIGITS,
+  isBelowAsDisplayed,
+  MULTIPLE_DIGITS,
+} from './precision';
 import {calculateRatio} from './ratio';
 
 /** Rates are fractions. */
@@ -17,12 +21,12 @@ export type DealWarning =
 
 type WarningCheck = (analysis: DealAnalysis) => DealWarning | null;
 
-function isPositiveAsShown(amount: number): boolean {
+function isPositiveAsDisplayed(amount: number): boolean {
   return roundToDigits(amount, 0) > 0;
 }
 
-function isRateBelowAsShown(rate: number, threshold: number): boolean {
-  return isBelowAsShown(rate * 100, threshold * 100, CAP_RATE_DIGITS);
+function isRateBelowAsDisplayed(rate: number, threshold: number): boolean {
+  return isBelowAsDisplayed(rate * 100, threshold * 100, CAP_RATE_DIGITS);
 }
 
 const checkExitNoi: WarningCheck = ({inputs, results: {exitNoi}}) =>
@@ -33,7 +37,7 @@ const checkExitNoi: WarningCheck = ({inputs, results: {exitNoi}}) =>
 const checkLoanPayoff: WarningCheck = ({results}) => {
   const {loanPayoff} = results;
   const shortfall = Math.min(-results.netSaleProceeds, loanPayoff);
-  return isPositiveAsShown(shortfall)
+  return isPositiveAsDisplayed(shortfall)
     ? {kind: 'saleBelowLoan', shortfall, loanPayoff}
     : null;
 };
@@ -43,7 +47,7 @@ const checkAdditionalEquity: WarningCheck = ({results, metrics}) => {
   const years = results.years
     .map(row => row.year)
     .filter(year => results.leveredCashFlows[year] < 0);
-  return isPositiveAsShown(amount)
+  return isPositiveAsDisplayed(amount)
     ? {kind: 'additionalEquity', years, amount}
     : null;
 };
@@ -51,7 +55,7 @@ const checkAdditionalEquity: WarningCheck = ({results, metrics}) => {
 const checkDscr: WarningCheck = ({metrics, targets: {targetDscr}}) => {
   const {lenderDscr, lowestDscr, lowestDscrYear: year} = metrics;
   const isLow = (dscr: number) =>
-    isBelowAsShown(dscr, targetDscr, MULTIPLE_DIGITS);
+    isBelowAsDisplayed(dscr, targetDscr, MULTIPLE_DIGITS);
   if (lenderDscr !== null && isLow(lenderDscr)) {
     return {kind: 'lowLenderDscr', dscr: lenderDscr, targetDscr};
   }
@@ -65,7 +69,7 @@ const checkLeverage: WarningCheck = ({results, metrics: {goingInCapRate}}) => {
   const debtCost = calculateRatio(firstYear.debtService, results.loanAmount);
   return debtCost !== null &&
     goingInCapRate !== null &&
-    isRateBelowAsShown(goingInCapRate, debtCost)
+    isRateBelowAsDisplayed(goingInCapRate, debtCost)
     ? {kind: 'negativeLeverage', debtCost, goingInCapRate}
     : null;
 };
@@ -73,7 +77,7 @@ const checkLeverage: WarningCheck = ({results, metrics: {goingInCapRate}}) => {
 const checkExitCap: WarningCheck = ({inputs, metrics: {goingInCapRate}}) => {
   const exitCapRate = inputs.exitCapPct / 100;
   return goingInCapRate !== null &&
-    isRateBelowAsShown(exitCapRate, goingInCapRate)
+    isRateBelowAsDisplayed(exitCapRate, goingInCapRate)
     ? {kind: 'exitCapCompression', exitCapRate, goingInCapRate}
     : null;
 };

@@ -10,12 +10,12 @@ import {formatCount, formatMoney} from '../../utils/formatters';
 import {ReadErrorView} from '../deals/ReadErrorView';
 import {PaywallContent} from '../paywall/PaywallContent';
 import {describePaywallReason} from '../paywall/paywallReasons';
-import {DealChecklist} from '../shared/DealChecklist';
+import {DealChecklist} from '../common/DealChecklist';
 import {
   MIN_SELECTED_DEAL_COUNT,
   useDealSelection,
-} from '../shared/useDealSelection';
-import {useRootNavigation} from '../shared/useRootNavigation';
+} from '../common/useDealSelection';
+import {useRootNavigation} from '../common/useRootNavigation';
 import {ComparisonTable} from './ComparisonTable';
 
 export function CompareScreen() {

@@ -15,7 +15,7 @@ import {spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {Deal} from '../../domain/deal';
 import {buildComparisonTable} from '../../utils/comparisonTable';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {useRootNavigation} from '../common/useRootNavigation';
 import {ComparisonColumn} from './ComparisonColumn';
 import {ComparisonValue} from './ComparisonValue';
 import {useComparisonLayout} from './useComparisonLayout';

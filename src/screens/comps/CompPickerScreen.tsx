@@ -11,11 +11,11 @@ import {MAX_UNSEARCHED_DEAL_COUNT} from '../../domain/dealSearch';
 import {calculateAverageAssumptions} from '../../domain/underwriting/comps';
 import type {RootScreenProps} from '../../types/navigation';
 import {formatCount} from '../../utils/formatters';
-import {DealChecklist} from '../shared/DealChecklist';
+import {DealChecklist} from '../common/DealChecklist';
 import {
   MIN_SELECTED_DEAL_COUNT,
   useDealSelection,
-} from '../shared/useDealSelection';
+} from '../common/useDealSelection';
 import {CompAverages} from './CompAverages';
 
 const TOO_FEW_DEALS_NOTICE = {

@@ -11,10 +11,10 @@ import {
   type DealSortOrder,
 } from '../../domain/dealSearch';
 import {formatUpdatedDate} from '../../utils/dealSummary';
-import {DeleteDealSheet} from '../shared/DeleteDealSheet';
-import {NoMatchView} from '../shared/NoMatchView';
-import {useDealDuplication} from '../shared/useDealDuplication';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {DeleteDealSheet} from '../common/DeleteDealSheet';
+import {NoMatchView} from '../common/NoMatchView';
+import {useDealDuplication} from '../common/useDealDuplication';
+import {useRootNavigation} from '../common/useRootNavigation';
 import {DealNotices} from './DealNotices';
 import {DealRow} from './DealRow';
 import {SortControl} from './SortControl';

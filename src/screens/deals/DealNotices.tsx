@@ -8,7 +8,7 @@ import {useDrafts} from '../../contexts/DraftsContext';
 import {useEntitlement} from '../../contexts/EntitlementContext';
 import {canSaveEdit, FREE_DEAL_LIMIT} from '../../domain/dealLimit';
 import {formatCount} from '../../utils/formatters';
-import {usePaywall} from '../shared/usePaywall';
+import {usePaywall} from '../common/usePaywall';
 import {DraftOffer} from './DraftOffer';
 
 const CORRUPT_VALUE_NOTICE: Notice = {

@@ -6,7 +6,7 @@ import {usePalette} from '../../components/usePalette';
 import {cornerRadius, spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {Deal} from '../../domain/deal';
-import {describeStanding} from '../shared/TargetBadge';
+import {describeStanding} from '../common/TargetBadge';
 import {DealRowContent, summarizeDeal} from './DealRowContent';
 import {DeleteAction} from './DeleteAction';
 

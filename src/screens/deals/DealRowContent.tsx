@@ -13,7 +13,7 @@ import {
 import {formatDealFacts} from '../../utils/dealSummary';
 import {formatCapRate, formatIrr} from '../../utils/formatters';
 import {describeNullIrr} from '../../utils/irrMessages';
-import {TargetBadge} from '../shared/TargetBadge';
+import {TargetBadge} from '../common/TargetBadge';
 
 export function summarizeDeal({name, inputs}: Deal, settings: Settings) {
   const outcome = calculateLeveredIrrOutcome(inputs);

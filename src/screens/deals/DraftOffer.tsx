@@ -4,7 +4,7 @@ import {NoticeCard} from '../../components/NoticeCard';
 import {TextButton} from '../../components/TextButton';
 import {showToast} from '../../components/ToastHost';
 import {useDraftActions, type Draft} from '../../contexts/DraftsContext';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {useRootNavigation} from '../common/useRootNavigation';
 
 type DraftOfferProps = {draft: Draft};
 

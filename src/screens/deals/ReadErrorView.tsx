@@ -5,8 +5,8 @@ import {MessageView} from '../../components/MessageView';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {useDealActions} from '../../contexts/DealsContext';
 import {formatCount} from '../../utils/formatters';
-import {useExclusiveTask} from '../shared/useExclusiveTask';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {useExclusiveTask} from '../common/useExclusiveTask';
+import {useRootNavigation} from '../common/useRootNavigation';
 import {DealNotices} from './DealNotices';
 
 export function ReadErrorView() {

@@ -6,9 +6,9 @@ import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
 import {EMPTY_FIGURE, formatCapRate, formatMoney} from '../../utils/formatters';
 import {bindMinusSigns} from '../../utils/lineBreaks';
 import {
-  calculateShownAmounts,
-  type ShownAmounts,
-} from '../../utils/shownAmounts';
+  calculateDisplayedAmounts,
+  type DisplayedAmounts,
+} from '../../utils/displayedAmounts';
 
 type DerivedFiguresProps = {
   section: InputSectionTitle;
@@ -24,12 +24,12 @@ type DerivedFigure = {
 /** The amount is rounded as on Results, whose rows add up. */
 function defineMoneyFigure(
   label: string,
-  getAmount: (shown: ShownAmounts) => number,
+  getAmount: (displayed: DisplayedAmounts) => number,
 ): DerivedFigure {
   return {
     label,
     format: (analysis, symbol) =>
-      formatMoney(getAmount(calculateShownAmounts(analysis)), symbol),
+      formatMoney(getAmount(calculateDisplayedAmounts(analysis)), symbol),
   };
 }
 
@@ -40,19 +40,21 @@ const SECTION_FIGURES: Record<InputSectionTitle, DerivedFigure[]> = {
       format: ({metrics}, symbol) => formatMoney(metrics.pricePerUnit, symbol),
     },
   ],
-  Income: [defineMoneyFigure('Year 1 income', shown => shown.years[0].egi)],
+  Income: [
+    defineMoneyFigure('Year 1 income', displayed => displayed.years[0].egi),
+  ],
   Expenses: [
-    defineMoneyFigure('Year 1 NOI', shown => shown.years[0].noi),
+    defineMoneyFigure('Year 1 NOI', displayed => displayed.years[0].noi),
     {
       label: 'cap rate',
       format: ({metrics}) => formatCapRate(metrics.goingInCapRate),
     },
   ],
   Debt: [
-    defineMoneyFigure('Loan', shown => shown.loanAmount),
-    defineMoneyFigure('equity', shown => shown.equity),
+    defineMoneyFigure('Loan', displayed => displayed.loanAmount),
+    defineMoneyFigure('equity', displayed => displayed.equity),
   ],
-  Exit: [defineMoneyFigure('Sale price', shown => shown.salePrice)],
+  Exit: [defineMoneyFigure('Sale price', displayed => displayed.salePrice)],
 };
 
 /** Always rendered, so that the fields do not move while the user types. */

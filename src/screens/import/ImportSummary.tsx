@@ -3,8 +3,8 @@ import {MessageView} from '../../components/MessageView';
 import type {Deal} from '../../domain/deal';
 import {FREE_DEAL_LIMIT} from '../../domain/dealLimit';
 import {formatCount} from '../../utils/formatters';
-import {useProGate} from '../shared/useProGate';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {useProGate} from '../common/useProGate';
+import {useRootNavigation} from '../common/useRootNavigation';
 
 type ImportSummaryProps = {
   importedDeals: readonly Deal[];

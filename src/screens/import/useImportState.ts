@@ -5,8 +5,8 @@ import type {Deal} from '../../domain/deal';
 import type {DealFileError} from '../../domain/dealFile';
 import type {IncomingFile} from '../../services/FileService';
 import {readDealFile} from '../../storage/readDealFile';
-import {useExclusiveTask} from '../shared/useExclusiveTask';
-import {useWriteFailureReporter} from '../shared/useWriteFailureReporter';
+import {useExclusiveTask} from '../common/useExclusiveTask';
+import {useWriteFailureReporter} from '../common/useWriteFailureReporter';
 
 type ImportState =
   | {status: 'reading'}

@@ -8,7 +8,7 @@ import {useDeals} from '../../contexts/DealsContext';
 import {useEntitlement} from '../../contexts/EntitlementContext';
 import {useRouteObjects} from '../../contexts/RouteObjectsContext';
 import type {RootScreenProps} from '../../types/navigation';
-import {useAutoClose} from '../shared/useAutoClose';
+import {useAutoClose} from '../common/useAutoClose';
 import {PaywallContent} from './PaywallContent';
 import {describePaywallReason} from './paywallReasons';
 

@@ -6,7 +6,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {LoadingView} from '../../components/LoadingView';
 import {NoticeCard} from '../../components/NoticeCard';
 import {SectionCard} from '../../components/SectionCard';
-import type {StoreCall} from '../shared/useStoreCall';
+import type {StoreCall} from '../common/useStoreCall';
 import {PlanOption} from './PlanOption';
 import {usePlans} from './usePlans';
 

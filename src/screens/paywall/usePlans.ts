@@ -5,7 +5,7 @@ import type {BillingService, Plan} from '../../services/BillingService';
 import {
   describeBillingError,
   STORE_FAILURE_NOTICE,
-} from '../shared/billingNotices';
+} from '../common/billingNotices';
 
 type PlansState =
   | {status: 'loading'}

@@ -6,9 +6,9 @@ import {HeaderButton} from '../../components/HeaderButton';
 import {runAfterSheetCloses} from '../../components/runAfterSheetCloses';
 import {spacingScale} from '../../constants/tokens';
 import type {Deal} from '../../domain/deal';
-import {DeleteDealSheet} from '../shared/DeleteDealSheet';
-import {useDealDuplication} from '../shared/useDealDuplication';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {DeleteDealSheet} from '../common/DeleteDealSheet';
+import {useDealDuplication} from '../common/useDealDuplication';
+import {useRootNavigation} from '../common/useRootNavigation';
 
 type DealMenuProps = {deal: Deal};
 

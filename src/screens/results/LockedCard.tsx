@@ -8,7 +8,7 @@ import {SectionCard} from '../../components/SectionCard';
 import {usePalette} from '../../components/usePalette';
 import {spacingScale} from '../../constants/tokens';
 import type {PaywallReason} from '../../types/navigation';
-import {usePaywall} from '../shared/usePaywall';
+import {usePaywall} from '../common/usePaywall';
 
 type LockedCardProps = {title: string; message: string; reason: PaywallReason};
 

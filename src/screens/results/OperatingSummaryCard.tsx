@@ -6,7 +6,7 @@ import {spacingScale} from '../../constants/tokens';
 import {useEntitlement} from '../../contexts/EntitlementContext';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
 import {buildOperatingSummary} from '../../utils/statements';
-import {usePaywall} from '../shared/usePaywall';
+import {usePaywall} from '../common/usePaywall';
 import {Statement} from './Statement';
 
 type OperatingSummaryCardProps = {

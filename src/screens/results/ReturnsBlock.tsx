@@ -18,7 +18,7 @@ import {
 } from '../../utils/formatters';
 import {joinFacts} from '../../utils/lineBreaks';
 import {describeMetric} from '../../utils/metricDescriptions';
-import {TargetBadge} from '../shared/TargetBadge';
+import {TargetBadge} from '../common/TargetBadge';
 import {ExplainedMetrics} from './ExplainedMetrics';
 
 type ReturnsBlockProps = {

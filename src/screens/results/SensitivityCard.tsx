@@ -10,7 +10,10 @@ import {
   SENSITIVITY_BASE_INDEX,
 } from '../../domain/underwriting/sensitivity';
 import {formatInputPercent} from '../../utils/formatters';
-import {describeNullIrr, formatSensitivityCell} from '../../utils/irrMessages';
+import {
+  formatSensitivityCell,
+  listNullIrrCauses,
+} from '../../utils/irrMessages';
 import {LegendKey} from './LegendKey';
 import {SensitivityCell} from './SensitivityCell';
 import {WideTable} from './WideTable';
@@ -29,9 +32,7 @@ export function SensitivityCard({analysis}: SensitivityCardProps) {
   );
   const exitCaps = exitCapPcts.map(pct => formatInputPercent(pct, 2));
   const rentGrowths = rentGrowthPcts.map(pct => formatInputPercent(pct, 1));
-  const nullCauses = new Set(
-    cells.flat().flatMap(cell => (cell && describeNullIrr(cell)) ?? []),
-  );
+  const nullCauses = listNullIrrCauses(cells);
   const cellTexts = cells.flat().map(formatSensitivityCell);
   const columnWidth =
     estimateTextWidth([...cellTexts, ...rentGrowths], 'tableCaption') +
@@ -92,7 +93,7 @@ export function SensitivityCard({analysis}: SensitivityCardProps) {
         <LegendKey color="caution" label="Below target" />
         <LegendKey color="loss" label="Loss" />
       </View>
-      {[...nullCauses].map(cause => (
+      {nullCauses.map(cause => (
         <AppText
           key={cause}
           variant="caption"

@@ -8,7 +8,7 @@ import {
   type IrrOutcome,
 } from '../../domain/underwriting/irrOutcome';
 import {describeNullIrr, formatSensitivityCell} from '../../utils/irrMessages';
-import {describeStanding} from '../shared/TargetBadge';
+import {describeStanding} from '../common/TargetBadge';
 
 type SensitivityCellProps = {
   /** Null when the cell's exit cap rate is not positive. */

@@ -4,7 +4,7 @@ import {HeaderButton} from '../../components/HeaderButton';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import type {EditorRequest, RootScreenProps} from '../../types/navigation';
-import {useDealSaving} from '../shared/useDealSaving';
+import {useDealSaving} from '../common/useDealSaving';
 import {ResultsContent} from './ResultsContent';
 
 export function UnsavedResultsScreen({

@@ -1,6 +1,6 @@
 import {SectionCard} from '../../components/SectionCard';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
-import {calculateShownAmounts} from '../../utils/shownAmounts';
+import {calculateDisplayedAmounts} from '../../utils/displayedAmounts';
 import {buildSaleStatement, buildWaterfall} from '../../utils/statements';
 import {CashFlowChart} from './CashFlowChart';
 import {Statement} from './Statement';
@@ -9,7 +9,7 @@ import {WaterfallTable} from './WaterfallTable';
 type WaterfallCardProps = {analysis: DealAnalysis; selectedYear: number};
 
 export function WaterfallCard({analysis, selectedYear}: WaterfallCardProps) {
-  const cashFlows = calculateShownAmounts(analysis).years.map(
+  const cashFlows = calculateDisplayedAmounts(analysis).years.map(
     row => row.leveredCF,
   );
   return (

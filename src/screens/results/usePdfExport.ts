@@ -4,9 +4,9 @@ import {useSettings} from '../../contexts/SettingsContext';
 import type {DealContent} from '../../domain/deal';
 import {buildReportHtml} from '../../report/reportHtml';
 import {buildFileBaseName} from '../../utils/fileName';
-import {showExportFailure} from '../shared/useDealFileExport';
-import {useExclusiveTask} from '../shared/useExclusiveTask';
-import {useProGate} from '../shared/useProGate';
+import {showExportFailure} from '../common/useDealFileExport';
+import {useExclusiveTask} from '../common/useExclusiveTask';
+import {useProGate} from '../common/useProGate';
 
 export function usePdfExport(content: DealContent) {
   const {files, getCurrentTime} = useServices();

@@ -2,7 +2,7 @@ import {AppText} from '../../components/AppText';
 import {SectionCard} from '../../components/SectionCard';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useSettings} from '../../contexts/SettingsContext';
-import {useRootNavigation} from '../shared/useRootNavigation';
+import {useRootNavigation} from '../common/useRootNavigation';
 import {useSettingsUpdate} from './useSettingsUpdate';
 
 const COMMON_SYMBOLS = ['$', '€', '£', '¥', '₹'];

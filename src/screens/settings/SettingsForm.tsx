@@ -7,9 +7,9 @@ import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {useServices} from '../../contexts/ServicesContext';
 import type {Settings} from '../../domain/settings';
-import {DiscardGuard} from '../shared/DiscardGuard';
-import {useAutoClose} from '../shared/useAutoClose';
-import {useExclusiveTask} from '../shared/useExclusiveTask';
+import {DiscardGuard} from '../common/DiscardGuard';
+import {useAutoClose} from '../common/useAutoClose';
+import {useExclusiveTask} from '../common/useExclusiveTask';
 import {useSettingsUpdate} from './useSettingsUpdate';
 
 type SettingsFormProps = {

@@ -3,8 +3,8 @@ import {Badge} from '../../components/Badge';
 import {NoticeCard} from '../../components/NoticeCard';
 import {usePalette} from '../../components/usePalette';
 import {useEntitlement} from '../../contexts/EntitlementContext';
-import {usePaywall} from '../shared/usePaywall';
-import {useStoreCall} from '../shared/useStoreCall';
+import {usePaywall} from '../common/usePaywall';
+import {useStoreCall} from '../common/useStoreCall';
 import {SettingsGroup} from './SettingsGroup';
 import {SettingsRow} from './SettingsRow';
 

@@ -11,14 +11,14 @@ import {
   type OperatingYear,
 } from '../domain/underwriting/operations';
 
-export type ShownAmounts = ReturnType<typeof calculateShownAmounts>;
+export type DisplayedAmounts = ReturnType<typeof calculateDisplayedAmounts>;
 
 function roundAmount(amount: number): number {
   return roundToDigits(amount, 0);
 }
 
 /** Whole currency units, with EGI and NOI derived from the rounded lines. */
-export function roundOperatingYear(row: OperatingYear): OperatingYear {
+function roundOperatingYear(row: OperatingYear): OperatingYear {
   const gpr = roundAmount(row.gpr);
   const otherIncome = roundAmount(row.otherIncome);
   // At full vacancy, rounding must not leave an income of ±1.
@@ -30,7 +30,10 @@ export function roundOperatingYear(row: OperatingYear): OperatingYear {
 }
 
 /** NOI as a statement would show it. `year` may lie after the hold. */
-export function calculateShownNoi(inputs: DealInputs, year: number): number {
+export function calculateDisplayedNoi(
+  inputs: DealInputs,
+  year: number,
+): number {
   return roundOperatingYear(calculateOperatingYear(inputs, year)).noi;
 }
 
@@ -68,7 +71,7 @@ function roundYearRow(row: YearRow, openingBalance: number) {
  * A deal's amounts in whole currency units. Each subtotal is derived from the
  * rounded lines above it, so every statement adds up and agrees with the others.
  */
-export function calculateShownAmounts({inputs, results}: DealFigures) {
+export function calculateDisplayedAmounts({inputs, results}: DealFigures) {
   const price = roundAmount(inputs.price);
   const closingCosts = roundAmount(results.closingCosts);
   const loanFee = roundAmount(results.loanFee);
