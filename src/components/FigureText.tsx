@@ -1,4 +1,5 @@
 import type {ComponentProps} from 'react';
+import {spacingScale} from '../constants/tokens';
 import {AppText} from './AppText';
 import {useLayoutMetrics} from './useLayoutMetrics';
 
@@ -13,7 +14,7 @@ export function FigureText({variant = 'body', ...textProps}: FigureTextProps) {
       maxFontSizeMultiplier={getFittingScale(
         textProps.children,
         variant,
-        cardWidth,
+        cardWidth - spacingScale.sm,
       )}
       {...textProps}
     />

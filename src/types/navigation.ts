@@ -3,7 +3,12 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {DealContent, DealInputs, InputKey} from '../domain/deal';
+import type {
+  DealContent,
+  DealInputs,
+  EstimableInputKey,
+  InputKey,
+} from '../domain/deal';
 
 /** The gate that opened the Paywall. */
 export type PaywallReason =
@@ -20,7 +25,12 @@ export type PaywallReason =
 
 /** What another screen asks of the editor that it opens or returns to. */
 export type EditorRequest =
-  | {type: 'startFromComps'; assumptions: Partial<DealInputs>}
+  | {
+      type: 'startFromComps';
+      assumptions: Partial<DealInputs>;
+      /** The assumptions that average at least one estimate. */
+      estimatedKeys: EstimableInputKey[];
+    }
   | {type: 'setInputs'; inputs: Partial<DealInputs>}
   | {type: 'focusInput'; key: InputKey};
 

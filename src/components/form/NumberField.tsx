@@ -1,6 +1,5 @@
 import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {Pressable, StyleSheet, type TextInput} from 'react-native';
-import {spacingScale} from '../../constants/tokens';
 import {formatEntryText, type FieldEntry} from '../../domain/fieldEntry';
 import type {FieldUnit, NumericInputType} from '../../domain/inputFields';
 import {
@@ -10,10 +9,10 @@ import {
   toggleSign,
 } from '../../utils/fieldText';
 import {AppText} from '../AppText';
-import {TextButton} from '../TextButton';
 import {useLayoutMetrics} from '../useLayoutMetrics';
 import {usePalette} from '../usePalette';
 import {AppTextInput} from './AppTextInput';
+import {EstimateActions} from './EstimateActions';
 import {FIELD_PADDING, FieldFrame} from './FieldFrame';
 import {FIELD_GAP} from './FieldGrid';
 import {useMultiplierTarget, type MultiplierSuffix} from './MultiplierContext';
@@ -36,6 +35,7 @@ type NumberFieldProps<Key> = {
   placeholder?: string;
   isEstimate?: boolean;
   onConfirmEstimate?: (fieldKey: Key) => void;
+  onUpdateEstimate?: () => void;
   /** Focuses the input when it becomes true. */
   requestsFocus?: boolean;
 };
@@ -59,6 +59,7 @@ function NumberFieldView<Key>({
   placeholder = '',
   isEstimate = false,
   onConfirmEstimate,
+  onUpdateEstimate,
   requestsFocus = false,
 }: NumberFieldProps<Key>) {
   const palette = usePalette();
@@ -135,13 +136,10 @@ function NumberFieldView<Key>({
       style={{width: fitsHalfWidth ? halfWidth : '100%'}}
       footer={
         onConfirmEstimate && (
-          <TextButton
-            label="Confirm"
-            accessibilityLabel={`Confirm ${label.toLowerCase()}`}
-            icon="checkmark"
-            variant="label"
-            onPress={() => onConfirmEstimate(fieldKey)}
-            style={styles.confirmButton}
+          <EstimateActions
+            fieldLabel={label}
+            onConfirm={() => onConfirmEstimate(fieldKey)}
+            onUpdate={onUpdateEstimate}
           />
         )
       }>
@@ -208,5 +206,4 @@ export const NumberField = memo(NumberFieldView) as typeof NumberFieldView;
 
 const styles = StyleSheet.create({
   suffix: {alignSelf: 'stretch', justifyContent: 'center'},
-  confirmButton: {marginVertical: -spacingScale.md},
 });

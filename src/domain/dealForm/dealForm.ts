@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {
   ESTIMABLE_INPUT_KEYS,
-  type DealContent,
+  type Deal,
   type DealInputs,
   type InputKey,
 } from '../deal';
@@ -20,6 +20,8 @@ const formEntrySchema = z.object({
 export const dealFormSchema = z.object({
   /** Null for a deal that has never been saved. */
   dealId: z.string().nullable(),
+  /** The `updatedAt` of the saved deal when the form was opened. */
+  dealUpdatedAt: z.string().nullable(),
   name: z.string(),
   notes: z.string(),
   entries: z.record(z.enum(INPUT_KEYS), formEntrySchema),
@@ -44,6 +46,7 @@ export function createDealForm(inputs: Partial<DealInputs>): DealForm {
   ) as Record<InputKey, FormEntry>;
   return {
     dealId: null,
+    dealUpdatedAt: null,
     name: '',
     notes: '',
     entries,
@@ -56,18 +59,15 @@ export function createDealForm(inputs: Partial<DealInputs>): DealForm {
   };
 }
 
-export function createSavedDealForm(
-  dealId: string,
-  content: DealContent,
-): DealForm {
+export function createSavedDealForm(deal: Deal): DealForm {
   // An automatic name stays blank in the form, so that it follows the units.
-  const isNameAutomatic =
-    content.name === resolveDealName('', content.inputs.units);
+  const isNameAutomatic = deal.name === resolveDealName('', deal.inputs.units);
   return {
-    ...createDealForm(content.inputs),
-    dealId,
-    name: isNameAutomatic ? '' : content.name,
-    notes: content.notes ?? '',
-    fixedEstimateKeys: content.estimatedInputs ?? [],
+    ...createDealForm(deal.inputs),
+    dealId: deal.id,
+    dealUpdatedAt: deal.updatedAt,
+    name: isNameAutomatic ? '' : deal.name,
+    notes: deal.notes ?? '',
+    fixedEstimateKeys: deal.estimatedInputs ?? [],
   };
 }

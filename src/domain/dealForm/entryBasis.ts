@@ -7,6 +7,8 @@ import type {DealForm, EntryBasis, FormEntry} from './dealForm';
 
 export type BasisGroup = 'incomeBasis' | 'expenseBasis';
 
+export const MAX_PERCENT_OF_INCOME = 100;
+
 /** The inputs that each basis selector applies to. */
 export const BASIS_INPUT_KEYS: Record<BasisGroup, readonly InputKey[]> = {
   incomeBasis: ['avgMonthlyRent', 'otherIncomeMonthly'],
@@ -22,7 +24,7 @@ export function getEntryBasis(form: DealForm, key: InputKey): EntryBasis {
     : 'perUnit';
 }
 
-/** Returns the field as typed in `basis`. Its range still applies per unit. */
+/** Returns the field as typed in `basis`. The range of an annual total applies per unit. */
 export function getEntryField(
   key: InputKey,
   basis: EntryBasis,
@@ -34,7 +36,12 @@ export function getEntryField(
     case 'annualTotal':
       return {...field, unit: 'moneyPerYear'};
     case 'percentOfIncome':
-      return {...field, unit: 'percent', inputType: 'decimal'};
+      return {
+        ...field,
+        unit: 'percent',
+        inputType: 'decimal',
+        max: MAX_PERCENT_OF_INCOME,
+      };
   }
 }
 

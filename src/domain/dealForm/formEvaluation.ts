@@ -26,6 +26,7 @@ import {
   getBasisFactor,
   getEntryBasis,
   getEntryField,
+  MAX_PERCENT_OF_INCOME,
   pickIncomeInputs,
 } from './entryBasis';
 
@@ -101,6 +102,15 @@ function evaluateInput(
   const basis = getEntryBasis(form, key);
   if (entry.amount === null) {
     return {error: getParseError(entry, getEntryField(key, basis).inputType)};
+  }
+  // A basis switch can derive a larger percentage, and must change no result.
+  const isTyped = entry.sourceValue === undefined;
+  if (
+    basis === 'percentOfIncome' &&
+    isTyped &&
+    entry.amount > MAX_PERCENT_OF_INCOME
+  ) {
+    return {error: 'aboveMax'};
   }
   const factor = getBasisFactor(key, basis, earlierValues);
   if (factor === null) {

@@ -70,15 +70,14 @@ export function normalizeField(form: DealForm, key: InputKey): DealForm {
 }
 
 /**
- * Formats the field that had focus when `form` was stored. The draft of a
- * deleted deal becomes a new deal.
+ * Formats the field that had focus when `form` was stored. A detached draft
+ * becomes a new deal.
  */
-export function resumeDraftForm(
-  form: DealForm,
-  isDealDeleted: boolean,
-): DealForm {
-  const dealId = isDealDeleted ? null : form.dealId;
-  return INPUT_KEYS.reduce(normalizeField, {...form, dealId});
+export function resumeDraftForm(form: DealForm, isDetached: boolean): DealForm {
+  return INPUT_KEYS.reduce(
+    normalizeField,
+    isDetached ? {...form, dealId: null, dealUpdatedAt: null} : form,
+  );
 }
 
 /** Replaces the fields of `inputs`, as if the user had typed them. */
@@ -109,6 +108,14 @@ export function fixEstimates(form: DealForm): DealForm {
       ...confirmEstimate(nextForm, key),
       fixedEstimateKeys: [...nextForm.fixedEstimateKeys, key],
     }),
+    form,
+  );
+}
+
+/** Makes each fixed estimate follow the other fields again. */
+export function releaseEstimates(form: DealForm): DealForm {
+  return form.fixedEstimateKeys.reduce(
+    (nextForm, key) => setFieldText(nextForm, key, ''),
     form,
   );
 }

@@ -1,3 +1,4 @@
+import type {DealContent, EstimableInputKey} from '../deal';
 import {INPUT_FIELDS, type FieldDefinition} from '../inputFields';
 import {roundToDigits} from '../rounding';
 import {calculateGoingInCapRate} from './dealResults';
@@ -13,6 +14,9 @@ const ESTIMATED_EXPENSE_RATIO = 0.45;
 const EXIT_CAP_SPREAD_PCT = 0.5;
 /** The exit cap estimate is a multiple of 0.05 points. */
 const EXIT_CAP_STEPS_PER_POINT = 20;
+
+/** An estimate within this fraction of the current one is not outdated. */
+const ESTIMATE_TOLERANCE = 0.01;
 
 function clampToField(value: number, field: FieldDefinition): number {
   return Math.min(Math.max(value, field.min), field.max);
@@ -33,4 +37,21 @@ export function estimateExitCapPct(inputs: InPlaceInputs): number {
   );
   const stepCount = roundToDigits(exitCapPct * EXIT_CAP_STEPS_PER_POINT, 0);
   return stepCount / EXIT_CAP_STEPS_PER_POINT;
+}
+
+/** Returns the deal's estimates that its other inputs no longer give. */
+export function findOutdatedEstimates({
+  inputs,
+  estimatedInputs = [],
+}: Pick<DealContent, 'inputs' | 'estimatedInputs'>): EstimableInputKey[] {
+  const opexPerUnitYr = estimatedInputs.includes('opexPerUnitYr')
+    ? estimateOpexPerUnitYr(inputs)
+    : inputs.opexPerUnitYr;
+  const exitCapPct = estimateExitCapPct({...inputs, opexPerUnitYr});
+  const currentEstimates = {opexPerUnitYr, exitCapPct};
+  return estimatedInputs.filter(
+    key =>
+      Math.abs(inputs[key] - currentEstimates[key]) >
+      currentEstimates[key] * ESTIMATE_TOLERANCE,
+  );
 }

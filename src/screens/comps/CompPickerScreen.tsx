@@ -7,6 +7,7 @@ import {MessageView} from '../../components/MessageView';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {SectionCard} from '../../components/SectionCard';
+import {ESTIMABLE_INPUT_KEYS} from '../../domain/deal';
 import {MAX_UNSEARCHED_DEAL_COUNT} from '../../domain/dealSearch';
 import {calculateAverageAssumptions} from '../../domain/underwriting/comps';
 import type {RootScreenProps} from '../../types/navigation';
@@ -48,9 +49,12 @@ export function CompPickerScreen({
   function applyComps() {
     closeSheet();
     const assumptions = calculateAverageAssumptions(comps);
+    const estimatedKeys = ESTIMABLE_INPUT_KEYS.filter(key =>
+      selectedDeals.some(deal => deal.estimatedInputs?.includes(key)),
+    );
     navigation.popTo(
       'DealEditor',
-      {request: {type: 'startFromComps', assumptions}},
+      {request: {type: 'startFromComps', assumptions, estimatedKeys}},
       {merge: true},
     );
   }

@@ -3,6 +3,7 @@ import {ConfirmationSheet} from '../../components/ConfirmationSheet';
 import {NoticeCard} from '../../components/NoticeCard';
 import {TextButton} from '../../components/TextButton';
 import {showToast} from '../../components/ToastHost';
+import {useDeals} from '../../contexts/DealsContext';
 import {useDraftActions, type Draft} from '../../contexts/DraftsContext';
 import {useRootNavigation} from '../common/useRootNavigation';
 
@@ -13,8 +14,9 @@ export function DraftOffer({draft}: DraftOfferProps) {
   const navigation = useRootNavigation();
   const {clearDraft} = useDraftActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  const name = draft.form.name.trim();
-  const subject = name === '' ? 'a deal' : `“${name}”`;
+  const savedDeal = useDeals().deals.find(({id}) => id === draft.form.dealId);
+  const name = draft.form.name.trim() || savedDeal?.name;
+  const subject = name ? `“${name}”` : 'a deal';
 
   async function discardDraft() {
     setIsConfirming(false);

@@ -1,11 +1,11 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useDebounce} from 'use-debounce';
 import {ActionButton} from '../../components/ActionButton';
 import {FormScrollView} from '../../components/form/FormScrollView';
 import {HeaderButton} from '../../components/HeaderButton';
 import {NavigationHeader} from '../../components/NavigationHeader';
-import {NoticeCard} from '../../components/NoticeCard';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {DealInputs} from '../../domain/deal';
@@ -15,6 +15,7 @@ import type {RootScreenProps} from '../../types/navigation';
 import {DiscardGuard} from '../common/DiscardGuard';
 import {useDealSaving} from '../common/useDealSaving';
 import {useProGate} from '../common/useProGate';
+import {EditorNotice} from './EditorNotice';
 import {EditorSections} from './EditorSections';
 import {describeFormProblem} from './formStatus';
 import {SummaryStrip} from './SummaryStrip';
@@ -22,11 +23,6 @@ import {useDealForm} from './useDealForm';
 import {useDraftPersistence} from './useDraftPersistence';
 
 const RECALCULATION_DELAY_MS = 150;
-
-const COMPS_NOTICE = {
-  title: 'Started from your comps',
-  message: 'Their averages are filled in. Add the price and the units.',
-};
 
 /** Follows valid `inputs` after a delay, and becomes null with them at once. */
 function useDebouncedAnalysis(inputs: DealInputs | null) {
@@ -44,7 +40,7 @@ export function DealEditorScreen({
   route: {params},
 }: RootScreenProps<'DealEditor'>) {
   const formState = useDealForm(params);
-  const {form, setForm, evaluation, hasUnsavedChanges} = formState;
+  const {form, setForm, evaluation, hasUnsavedChanges, origin} = formState;
   const {content} = evaluation;
   const analysis = useDebouncedAnalysis(content?.inputs ?? null);
   const {isSaving, saveContent} = useDealSaving();
@@ -53,6 +49,14 @@ export function DealEditorScreen({
     params.draftId,
     hasUnsavedChanges ? form : null,
   );
+
+  // The notice that explains new input is at the top.
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (origin !== null) {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [origin]);
 
   function viewResults() {
     if (content !== null) {
@@ -92,6 +96,7 @@ export function DealEditorScreen({
           <SummaryStrip
             analysis={analysis}
             problem={describeFormProblem(form, evaluation)}
+            hasOutdatedEstimates={formState.outdatedEstimateKeys.length > 0}
             onPress={viewResults}
           />
         </NavigationHeader>
@@ -100,9 +105,9 @@ export function DealEditorScreen({
       <View
         collapsable={false}
         style={[styles.form, isSaving && styles.locked]}>
-        <FormScrollView>
-          {params.request?.type === 'startFromComps' && (
-            <NoticeCard notices={[COMPS_NOTICE]} tone="accent" icon="copy" />
+        <FormScrollView ref={scrollViewRef}>
+          {origin && (
+            <EditorNotice origin={origin} onUndoTrial={formState.undoTrial} />
           )}
           <EditorSections
             formState={formState}

@@ -12,6 +12,7 @@ type SummaryStripProps = {
   analysis: DealAnalysis | null;
   /** What the form needs; null when it is valid. */
   problem: string | null;
+  hasOutdatedEstimates: boolean;
   onPress: () => void;
 };
 
@@ -21,7 +22,12 @@ const STRIP_METRICS: {key: MetricKey; label: string}[] = [
   {key: 'dscrY1', label: 'DSCR'},
 ];
 
-export function SummaryStrip({analysis, problem, onPress}: SummaryStripProps) {
+export function SummaryStrip({
+  analysis,
+  problem,
+  hasOutdatedEstimates,
+  onPress,
+}: SummaryStripProps) {
   const {currencySymbol} = useSettings();
   const {pageWidth, estimateTextWidth} = useLayoutMetrics();
   const metrics = STRIP_METRICS.map(({key, label}) => ({
@@ -30,7 +36,12 @@ export function SummaryStrip({analysis, problem, onPress}: SummaryStripProps) {
     ...(analysis && describeMetric(key, analysis, currencySymbol)),
     label,
   }));
-  const notes = metrics.flatMap(({note}) => note ?? []).join(' · ');
+  const notes = [
+    ...metrics.map(({note}) => note),
+    hasOutdatedEstimates && 'Estimates are from earlier figures',
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const status = problem ?? (notes || 'Tap for full results');
   const valueWidth = estimateTextWidth(
     metrics.map(({value}) => value),

@@ -11,6 +11,7 @@ import {
   confirmEstimate,
   createValueEntry,
   normalizeField,
+  releaseEstimates,
   setFieldText,
 } from '../../domain/dealForm/formUpdates';
 import {isEntryBlank} from '../../domain/fieldEntry';
@@ -34,6 +35,7 @@ export function useFieldProps({
   form,
   setForm,
   evaluation,
+  outdatedEstimateKeys,
   focusRequestKey,
   setFocusRequestKey,
 }: DealFormState) {
@@ -63,13 +65,18 @@ export function useFieldProps({
     [setForm],
   );
 
+  const onUpdateEstimate = useCallback(
+    () => setForm(releaseEstimates),
+    [setForm],
+  );
+
   function getErrorMessage(key: InputKey): string | undefined {
     const error = evaluation.errors[key];
     if (error === undefined || (error === 'required' && !blurredKeys[key])) {
       return undefined;
     }
     const basis = getEntryBasis(form, key);
-    if (error === 'aboveMax' && basis !== 'perUnit') {
+    if (error === 'aboveMax' && basis === 'annualTotal') {
       return `${describeFieldError(INPUT_FIELDS[key], error, currencySymbol)} per unit`;
     }
     return describeFieldError(getEntryField(key, basis), error, currencySymbol);
@@ -78,9 +85,12 @@ export function useFieldProps({
   function getEstimateProps(key: EstimableInputKey) {
     const estimateEntry = createValueEntry(form, key, evaluation.values);
     const isLive = isEntryBlank(form.entries[key]);
+    const isOutdated = !isLive && outdatedEstimateKeys.includes(key);
+    const fixedHint = isOutdated ? 'Estimate from earlier figures' : 'Estimate';
     return {
       isEstimate: true,
-      hint: isLive ? LIVE_ESTIMATE_HINTS[key] : 'Estimate',
+      hint: isLive ? LIVE_ESTIMATE_HINTS[key] : fixedHint,
+      onUpdateEstimate: isOutdated ? onUpdateEstimate : undefined,
       placeholder: isLive ? estimateEntry?.text : undefined,
       onConfirmEstimate: estimateEntry ? onConfirmEstimate : undefined,
     };

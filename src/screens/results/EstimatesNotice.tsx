@@ -3,13 +3,14 @@ import {TextButton} from '../../components/TextButton';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {DealInputs, EstimableInputKey} from '../../domain/deal';
 import {INPUT_FIELDS} from '../../domain/inputFields';
+import {findOutdatedEstimates} from '../../domain/underwriting/estimates';
 import type {EditorRequest} from '../../types/navigation';
 import {formatCount, formatInputValue} from '../../utils/formatters';
 
 type EstimatesNoticeProps = {
   inputs: DealInputs;
   /** Must not be empty. */
-  estimatedKeys: readonly EstimableInputKey[];
+  estimatedKeys: EstimableInputKey[];
   onEdit: (request: EditorRequest) => void;
 };
 
@@ -24,9 +25,14 @@ export function EstimatesNotice({
     const unit = key === 'opexPerUnitYr' ? ' per unit' : '';
     return `${INPUT_FIELDS[key].label}: ${value}${unit}`;
   });
+  const isOutdated =
+    findOutdatedEstimates({inputs, estimatedInputs: estimatedKeys}).length > 0;
+  if (isOutdated) {
+    lines.push('Estimated from earlier figures, not the ones above.');
+  }
   return (
     <NoticeCard
-      tone="accent"
+      tone={isOutdated ? 'caution' : 'accent'}
       icon="information-circle"
       notices={[
         {

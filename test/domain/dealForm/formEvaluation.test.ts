@@ -7,7 +7,7 @@ import {
 } from '../../../src/domain/dealForm/formUpdates';
 import {INPUT_KEYS} from '../../../src/domain/inputFields';
 import {dealInputsArbitrary} from '../../support/dealArbitraries';
-import {buildInputs} from '../../support/dealBuilders';
+import {buildDeal, buildInputs} from '../../support/dealBuilders';
 import {buildForm, getContent} from './formBuilders';
 
 test('opening a deal and leaving each field changes no input', () => {
@@ -16,7 +16,7 @@ test('opening a deal and leaving each field changes no input', () => {
       const content = {name: 'Elm Court', inputs};
       const form = INPUT_KEYS.reduce(
         normalizeField,
-        createSavedDealForm('id', content),
+        createSavedDealForm(buildDeal(content)),
       );
 
       expect(getContent(form)).toEqual(content);
@@ -97,7 +97,11 @@ test.each([
 test('an automatic name follows the units when the deal is edited', () => {
   const content = {name: '96-unit deal', inputs: buildInputs({units: 96})};
 
-  const form = setFieldText(createSavedDealForm('id', content), 'units', '80');
+  const form = setFieldText(
+    createSavedDealForm(buildDeal(content)),
+    'units',
+    '80',
+  );
 
   expect(getContent(form).name).toBe('80-unit deal');
 });

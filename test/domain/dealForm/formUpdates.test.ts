@@ -7,6 +7,7 @@ import {
 } from '../../../src/domain/dealForm/formUpdates';
 import {INPUT_KEYS} from '../../../src/domain/inputFields';
 import {dealInputsArbitrary} from '../../support/dealArbitraries';
+import {buildDeal} from '../../support/dealBuilders';
 import {buildForm, getContent, setFieldTexts} from './formBuilders';
 
 const BASIS_SWITCHES = [
@@ -23,7 +24,7 @@ test('no sequence of basis switches changes an input', () => {
       dealInputsArbitrary,
       fc.array(fc.constantFrom(...BASIS_SWITCHES)),
       (inputs, switches) => {
-        let form = createSavedDealForm('id', {name: 'Elm Court', inputs});
+        let form = createSavedDealForm(buildDeal({inputs}));
         for (const [group, basis] of switches) {
           form = INPUT_KEYS.reduce(
             normalizeField,

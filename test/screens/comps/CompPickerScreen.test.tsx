@@ -124,3 +124,17 @@ test('starts a new deal from the editor of a saved one, which stays unchanged', 
   ]);
   expect(queryHeading('40-unit deal')).toBeOnTheScreen();
 });
+
+test('an average that includes an estimate stays marked as one', async () => {
+  await renderEditor([
+    buildCaseDeal('Harbor Row', {estimatedInputs: ['exitCapPct']}),
+    COMPS[1],
+  ]);
+  await selectComps();
+  await pressButton('Apply');
+  await fillFields({'Purchase price': '5M', Units: '30'});
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Based on 1 estimate')).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import {
 import {
   advanceTimers,
   fillFields,
+  openDeal,
   pressButton,
   readStoredDeals,
   restartApp,
@@ -184,4 +185,22 @@ test('input is resumed after a crash', async () => {
 
   expect(getField('Units')).toHaveDisplayValue('50');
   expect(getField('LTV')).toHaveDisplayValue('95');
+});
+
+test('a resumed draft does not overwrite a later save of its deal', async () => {
+  const services = await openSavedEditor();
+  await fillFields({Units: '97'});
+  await restartFromBackground(services);
+  await openDeal('Alder Flats');
+  await pressButton('Edit');
+  await fillFields({Units: '98'});
+  await pressButton('Save');
+  await pressButton('Back');
+
+  await pressButton('Resume');
+  await pressButton('Save');
+
+  expect(readStoredDeals(services).map(deal => deal.inputs.units)).toEqual([
+    97, 98,
+  ]);
 });

@@ -78,6 +78,15 @@ describe('entry bases', () => {
     expect(getSummaryStrip()).toHaveAccessibleName(summary);
   });
 
+  test('a typed percentage of income cannot exceed 100', async () => {
+    await openNewEditor(REQUIRED_TEXTS);
+    await selectBasis('Expense basis', '% of income');
+
+    await fillFields({'Operating expenses': '6000'});
+
+    expect(screen.getByText('Enter 100% or less')).toBeOnTheScreen();
+  });
+
   test('an estimate is shown in the selected basis', async () => {
     await openNewEditor(REQUIRED_TEXTS);
 

@@ -29,6 +29,28 @@ describe.each([
     return {deal, services};
   }
 
+  test('"Try price" says what it replaced', async () => {
+    await renderHarborRow();
+
+    await pressButton('Try price');
+
+    expect(
+      screen.getByText(
+        'Purchase price $23,818,000, was $26,000,000 LTV 64%, was 75%',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('Undo restores what "Try price" replaced', async () => {
+    const {deal, services} = await renderHarborRow();
+    await pressButton('Try price');
+
+    await pressButton('Undo');
+    await pressButton('Save');
+
+    expect(readStoredDeals(services)[0].inputs).toEqual(deal.inputs);
+  });
+
   test('"Try price" gives an unsaved deal that meets the target', async () => {
     const {deal, services} = await renderHarborRow();
     expect(
