@@ -21,22 +21,39 @@ export type ComparisonRow = {label: string; cells: ComparisonCell[]};
 
 export type ComparisonGroup = {title: string; rows: ComparisonRow[]};
 
+/** Many deals share a value, and ranking a row formats its values again. */
+function createCachedFormatter(
+  row: ComparisonRowDefinition,
+  currencySymbol: string,
+) {
+  const textsByValue = new Map<number | null, string>();
+  return (value: number | null): string => {
+    let text = textsByValue.get(value);
+    if (text === undefined) {
+      text = row.formatValue(value, currencySymbol);
+      textsByValue.set(value, text);
+    }
+    return text;
+  };
+}
+
 function buildRow(
   row: ComparisonRowDefinition,
   deals: readonly DealFigures[],
   currencySymbol: string,
 ): ComparisonRow {
+  const formatValue = createCachedFormatter(row, currencySymbol);
   const bestFlags =
     row.bestDirection &&
     flagBestValues(
       deals.map(row.getRankedValue ?? row.getValue),
       row.bestDirection,
-      value => row.formatValue(value, currencySymbol),
+      formatValue,
     );
   return {
     label: row.label,
     cells: deals.map((figures, index) => ({
-      text: row.formatValue(row.getValue(figures), currencySymbol),
+      text: formatValue(row.getValue(figures)),
       note: row.getNote?.(figures, currencySymbol) ?? null,
       isBest: bestFlags?.[index] ?? false,
     })),

@@ -53,7 +53,8 @@ export function DealList({deals}: DealListProps) {
     [navigation],
   );
 
-  function scrollToTop() {
+  function changeQuery(nextQuery: string) {
+    setQuery(nextQuery);
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }
 
@@ -61,26 +62,16 @@ export function DealList({deals}: DealListProps) {
     <>
       {isSearchable && (
         <View style={styles.controls}>
-          <SearchField
-            query={query}
-            onChange={nextQuery => {
-              setQuery(nextQuery);
-              scrollToTop();
-            }}
-          />
-          <SortControl
-            order={sortOrder}
-            onChange={nextOrder => {
-              setSortOrder(nextOrder);
-              scrollToTop();
-            }}
-          />
+          <SearchField query={query} onChange={changeQuery} />
+          <SortControl order={sortOrder} onChange={setSortOrder} />
         </View>
       )}
       {listedDeals.length === 0 ? (
         <NoMatchView query={appliedQuery} />
       ) : (
         <FlatList
+          // A new list starts at the top, and its first frame mounts fewer rows.
+          key={sortOrder}
           ref={listRef}
           data={listedDeals}
           keyExtractor={deal => deal.id}

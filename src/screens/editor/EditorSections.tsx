@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {FieldGrid} from '../../components/form/FieldGrid';
 import {NumberField} from '../../components/form/NumberField';
@@ -41,6 +41,8 @@ export function EditorSections({
   const {form, setForm, evaluation} = formState;
   const {currencySymbol} = useSettings();
   const getFieldProps = useFieldProps(formState);
+  // The lower cards start off screen, so the first frame does not wait for them.
+  const showsLowerCards = useDeferredValue(true, false);
   const setName = useCallback(
     (name: string) => setForm(current => ({...current, name})),
     [setForm],
@@ -102,26 +104,34 @@ export function EditorSections({
           style={styles.footerButton}
         />
       </SectionCard>
-      <SectionCard title="Expenses">
-        <BasisSelector group="expenseBasis" form={form} onChange={setForm} />
-        {renderFields('Expenses')}
-      </SectionCard>
-      <SectionCard title="Debt">{renderFields('Debt')}</SectionCard>
-      <SectionCard title="Exit">{renderFields('Exit')}</SectionCard>
-      <SectionCard>
-        <TextField
-          label="Notes"
-          value={form.notes}
-          onChangeText={setNotes}
-          placeholder="Roofs, the seller's story, the offer deadline"
-          multiline
-          hint="Never shown in the PDF"
-          error={describeLengthError(
-            evaluation.areNotesTooLong,
-            MAX_NOTES_LENGTH,
-          )}
-        />
-      </SectionCard>
+      {showsLowerCards && (
+        <>
+          <SectionCard title="Expenses">
+            <BasisSelector
+              group="expenseBasis"
+              form={form}
+              onChange={setForm}
+            />
+            {renderFields('Expenses')}
+          </SectionCard>
+          <SectionCard title="Debt">{renderFields('Debt')}</SectionCard>
+          <SectionCard title="Exit">{renderFields('Exit')}</SectionCard>
+          <SectionCard>
+            <TextField
+              label="Notes"
+              value={form.notes}
+              onChangeText={setNotes}
+              placeholder="Roofs, the seller's story, the offer deadline"
+              multiline
+              hint="Never shown in the PDF"
+              error={describeLengthError(
+                evaluation.areNotesTooLong,
+                MAX_NOTES_LENGTH,
+              )}
+            />
+          </SectionCard>
+        </>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {NoticeCard} from '../../components/NoticeCard';
@@ -7,7 +7,10 @@ import {usePageContentStyle} from '../../components/usePageContentStyle';
 import {listKeyRatioKeys, type MetricKey} from '../../constants/metrics';
 import {useSettings} from '../../contexts/SettingsContext';
 import type {DealContent} from '../../domain/deal';
-import {analyzeDeal} from '../../domain/underwriting/dealAnalysis';
+import {
+  analyzeDeal,
+  type DealAnalysis,
+} from '../../domain/underwriting/dealAnalysis';
 import type {EditorRequest} from '../../types/navigation';
 import {buildWarningMessages} from '../../utils/warningMessages';
 import {CashFlowCards} from './CashFlowCards';
@@ -22,6 +25,8 @@ type ResultsContentProps = {
   onEdit: (request: EditorRequest) => void;
 };
 
+const MemoizedCashFlowCards = memo(CashFlowCards);
+
 /** The scrolling body of Results, for a saved or an unsaved deal. */
 export function ResultsContent({content, onEdit}: ResultsContentProps) {
   const {inputs, notes, estimatedInputs = []} = content;
@@ -35,8 +40,11 @@ export function ResultsContent({content, onEdit}: ResultsContentProps) {
   const warnings = buildWarningMessages(analysis, currencySymbol).map(
     ({title, sentence}) => ({title, message: sentence}),
   );
-  // The lower cards start off screen, so the first frame does not wait for them.
-  const showsLowerCards = useDeferredValue(true, false);
+  // Neither the first frame nor the one after a save waits for the lower cards.
+  const deferredAnalysis = useDeferredValue<DealAnalysis | null>(
+    analysis,
+    null,
+  );
 
   return (
     <>
@@ -74,7 +82,9 @@ export function ResultsContent({content, onEdit}: ResultsContentProps) {
               <AppText selectable>{notes}</AppText>
             </SectionCard>
           )}
-          {showsLowerCards && <CashFlowCards analysis={analysis} />}
+          {deferredAnalysis && (
+            <MemoizedCashFlowCards analysis={deferredAnalysis} />
+          )}
         </View>
       </ScrollView>
       {explainedKey !== null && (
