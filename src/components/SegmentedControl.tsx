@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {cornerRadius, MIN_TOUCH_SIZE, spacingScale} from '../constants/tokens';
 import {AppText} from './AppText';
@@ -21,7 +22,7 @@ type SegmentedControlProps<Value> = {
 const SEGMENT_GAP = 6;
 
 /** Segments of equal width inside a card, on as few equal rows as fit. */
-export function SegmentedControl<Value extends string | number>({
+function SegmentedControlView<Value extends string | number>({
   label,
   options,
   selectedValue,
@@ -73,6 +74,10 @@ export function SegmentedControl<Value extends string | number>({
     </View>
   );
 }
+
+export const SegmentedControl = memo(
+  SegmentedControlView,
+) as typeof SegmentedControlView;
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', margin: -SEGMENT_GAP / 2},

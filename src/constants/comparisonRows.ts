@@ -21,6 +21,8 @@ export type ComparisonRowDefinition = Pick<
   getRankedValue?: (figures: DealFigures) => number | null;
   /** The row is omitted when no deal has a value for it. */
   isOptional?: boolean;
+  /** The input that the row shows, which may be an estimate. */
+  inputKey?: InputKey;
 };
 
 function defineMetricRow(
@@ -54,6 +56,7 @@ function defineInputRow(key: InputKey): ComparisonRowDefinition {
     getValue,
     formatValue: (value, currencySymbol) =>
       formatInputValue(key, value, currencySymbol),
+    inputKey: key,
     isOptional: RENOVATION_INPUT_KEYS.includes(key),
   };
 }

@@ -2,7 +2,7 @@ import {
   COMPARISON_GROUPS,
   type ComparisonRowDefinition,
 } from '../constants/comparisonRows';
-import type {DealInputs} from '../domain/deal';
+import type {DealContent} from '../domain/deal';
 import {flagBestValues} from '../domain/underwriting/comparison';
 import {
   calculateDealFigures,
@@ -20,6 +20,8 @@ export type ComparisonCell = {
 export type ComparisonRow = {label: string; cells: ComparisonCell[]};
 
 export type ComparisonGroup = {title: string; rows: ComparisonRow[]};
+
+type ComparedDeal = DealFigures & Pick<DealContent, 'estimatedInputs'>;
 
 /** Many deals share a value, and ranking a row formats its values again. */
 function createCachedFormatter(
@@ -39,7 +41,7 @@ function createCachedFormatter(
 
 function buildRow(
   row: ComparisonRowDefinition,
-  deals: readonly DealFigures[],
+  deals: readonly ComparedDeal[],
   currencySymbol: string,
 ): ComparisonRow {
   const formatValue = createCachedFormatter(row, currencySymbol);
@@ -53,7 +55,11 @@ function buildRow(
   return {
     label: row.label,
     cells: deals.map((figures, index) => ({
-      text: formatValue(row.getValue(figures)),
+      text:
+        formatValue(row.getValue(figures)) +
+        (figures.estimatedInputs?.some(key => key === row.inputKey)
+          ? ' est.'
+          : ''),
       note: row.getNote?.(figures, currencySymbol) ?? null,
       isBest: bestFlags?.[index] ?? false,
     })),
@@ -62,10 +68,13 @@ function buildRow(
 
 /** Omits an optional row that no deal has a value for. */
 export function buildComparisonTable(
-  inputsList: readonly DealInputs[],
+  contents: readonly Pick<DealContent, 'inputs' | 'estimatedInputs'>[],
   currencySymbol: string,
 ): ComparisonGroup[] {
-  const deals = inputsList.map(calculateDealFigures);
+  const deals = contents.map(({inputs, estimatedInputs}) => ({
+    ...calculateDealFigures(inputs),
+    estimatedInputs,
+  }));
   return COMPARISON_GROUPS.map(({title, rows}) => ({
     title,
     rows: rows

@@ -54,3 +54,19 @@ test('duplicates a deal by a long press, without opening it', async ({
   await expect(app.getDealRows()).toHaveCount(2);
   await expect(page.getByRole('button', {name: 'Edit'})).toHaveCount(0);
 });
+
+test('closes a swiped row when a search gives it to another deal', async ({
+  app,
+}) => {
+  await app.launch({query: 'deals=12&plan=pro'});
+  const {x: closedX} = await app.getDealRows('Alder Flats').boundingBox();
+  await app.swipeLeft(app.getDealRows('Alder Flats'));
+
+  await app.fillFields({'Search deals': 'Harbor Row'});
+
+  await expect
+    .poll(async () =>
+      Math.round((await app.getDealRows('Harbor Row').boundingBox()).x),
+    )
+    .toBe(closedX);
+});

@@ -5,7 +5,10 @@ const SAMPLE_NAMES = ['Alder Flats', 'Juniper Court', 'Harbor Row'];
 
 /** The texts of a row's cells, with a star after each best one. */
 function readRow(caseNames: string[], label: string) {
-  return buildComparisonTable(caseNames.map(getCaseInputs), '$')
+  return buildComparisonTable(
+    caseNames.map(name => ({inputs: getCaseInputs(name)})),
+    '$',
+  )
     .flatMap(group => group.rows)
     .find(row => row.label === label)
     ?.cells.map(({text, isBest}) => (isBest ? `${text}*` : text));
@@ -49,3 +52,16 @@ test.each(['Renovation premium', 'Renovation period', 'Yield on cost'])(
     expect(readRow(['Alder Flats', 'Harbor Row'], label)).toBeUndefined();
   },
 );
+
+test('marks an estimated input', () => {
+  const inputs = getCaseInputs('Alder Flats');
+
+  const row = buildComparisonTable(
+    [{inputs, estimatedInputs: ['exitCapPct']}, {inputs}],
+    '$',
+  )
+    .flatMap(group => group.rows)
+    .find(({label}) => label === 'Exit cap rate');
+
+  expect(row.cells.map(cell => cell.text)).toEqual(['7.25% est.', '7.25%']);
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   KeyboardToolbar,
@@ -37,7 +38,9 @@ const ToolbarButton: KeyboardToolbarProps['button'] = ({
 );
 
 /** Previous, next and Done above the keyboard, and K and M for a money field. */
-export function FormToolbar({multiplierTarget}: FormToolbarProps) {
+export const FormToolbar = memo(function FormToolbar({
+  multiplierTarget,
+}: FormToolbarProps) {
   const palette = usePalette();
   const colors = {
     primary: palette.accent,
@@ -82,7 +85,7 @@ export function FormToolbar({multiplierTarget}: FormToolbarProps) {
       </KeyboardToolbar.Done>
     </KeyboardToolbar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {alignItems: 'center'},

@@ -1,4 +1,4 @@
-import {createContext, useContext, useEffect} from 'react';
+import {createContext, useContext, useEffect, useRef} from 'react';
 
 export type MultiplierSuffix = 'K' | 'M';
 
@@ -15,18 +15,30 @@ export const MultiplierContext = createContext<SetMultiplierTarget | null>(
   null,
 );
 
-/** Registers `target` with the enclosing form's toolbar while it is not null. */
-export function useMultiplierTarget(target: MultiplierTarget | null): void {
+/** Gives `applySuffix` to the enclosing form's toolbar while `isActive`. */
+export function useMultiplierTarget(
+  isActive: boolean,
+  applySuffix: MultiplierTarget['applySuffix'],
+): void {
   const setTarget = useContext(MultiplierContext);
   if (setTarget === null) {
     throw new Error('useMultiplierTarget requires a FormScrollView ancestor');
   }
+  // A ref, so that a keystroke does not render the toolbar.
+  const applySuffixRef = useRef(applySuffix);
   useEffect(() => {
-    if (target === null) {
+    applySuffixRef.current = applySuffix;
+  });
+
+  useEffect(() => {
+    if (!isActive) {
       return;
     }
+    const target: MultiplierTarget = {
+      applySuffix: suffix => applySuffixRef.current(suffix),
+    };
     setTarget(() => target);
     // The next field's focus event can precede this field's blur event.
     return () => setTarget(current => (current === target ? null : current));
-  }, [setTarget, target]);
+  }, [setTarget, isActive]);
 }

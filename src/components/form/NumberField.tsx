@@ -1,4 +1,4 @@
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {Pressable, StyleSheet, type TextInput} from 'react-native';
 import {formatEntryText, type FieldEntry} from '../../domain/fieldEntry';
 import type {FieldUnit, NumericInputType} from '../../domain/inputFields';
@@ -15,7 +15,7 @@ import {AppTextInput} from './AppTextInput';
 import {EstimateActions} from './EstimateActions';
 import {FIELD_PADDING, FieldFrame} from './FieldFrame';
 import {FIELD_GAP} from './FieldGrid';
-import {useMultiplierTarget, type MultiplierSuffix} from './MultiplierContext';
+import {useMultiplierTarget} from './MultiplierContext';
 import {SIGN_BUTTON_WIDTH, SignButton} from './SignButton';
 
 /** Each callback receives `fieldKey`, so that one function serves every field. */
@@ -97,17 +97,8 @@ function NumberFieldView<Key>({
     }
   }, [selection]);
 
-  useMultiplierTarget(
-    useMemo(
-      () =>
-        isFocused && isMoney
-          ? {
-              applySuffix: (multiplier: MultiplierSuffix) =>
-                onChangeText(fieldKey, replaceMultiplier(text, multiplier)),
-            }
-          : null,
-      [isFocused, isMoney, onChangeText, fieldKey, text],
-    ),
+  useMultiplierTarget(isFocused && isMoney, multiplier =>
+    onChangeText(fieldKey, replaceMultiplier(text, multiplier)),
   );
 
   const halfWidth = Math.floor((cardWidth - FIELD_GAP) / 2);

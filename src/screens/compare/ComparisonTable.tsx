@@ -27,11 +27,7 @@ export function ComparisonTable({deals}: ComparisonTableProps) {
   const navigation = useRootNavigation();
   const {currencySymbol} = useSettings();
   const groups = useMemo(
-    () =>
-      buildComparisonTable(
-        deals.map(deal => deal.inputs),
-        currencySymbol,
-      ),
+    () => buildComparisonTable(deals, currencySymbol),
     [deals, currencySymbol],
   );
   const layout = useComparisonLayout(groups, deals.length);

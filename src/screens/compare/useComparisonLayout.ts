@@ -29,8 +29,8 @@ export function useComparisonLayout(
   const rows = groups.flatMap(group => group.rows);
   const labelWidth = Math.min(LABEL_WIDTH * tableScale, cardWidth * 0.45);
   const visibleWidth = cardWidth + spacingScale.sm - labelWidth;
-  // "Interest-only" may wrap at its hyphen.
-  const words = rows.flatMap(row => findLongestText(row).split('-'));
+  // "Interest-only" and "6.15% est." may wrap.
+  const words = rows.flatMap(row => findLongestText(row).split(/[ -]/));
   const noteRowLabels = rows.filter(hasNote).map(row => row.label);
   const minWidth =
     noteRowLabels.length > 0 ? MIN_COLUMN_WIDTH_WITH_NOTE : MIN_COLUMN_WIDTH;

@@ -1,4 +1,11 @@
-import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {SearchField} from '../../components/SearchField';
@@ -53,16 +60,15 @@ export function DealList({deals}: DealListProps) {
     [navigation],
   );
 
-  function changeQuery(nextQuery: string) {
-    setQuery(nextQuery);
+  useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }
+  }, [appliedQuery, appliedOrder]);
 
   return (
     <>
       {isSearchable && (
         <View style={styles.controls}>
-          <SearchField query={query} onChange={changeQuery} />
+          <SearchField query={query} onChange={setQuery} />
           <SortControl order={sortOrder} onChange={setSortOrder} />
         </View>
       )}
@@ -70,11 +76,10 @@ export function DealList({deals}: DealListProps) {
         <NoMatchView query={appliedQuery} />
       ) : (
         <FlatList
-          // A new list starts at the top, and its first frame mounts fewer rows.
-          key={sortOrder}
           ref={listRef}
           data={listedDeals}
-          keyExtractor={deal => deal.id}
+          // A swipeable is slow to mount, so a search or sort reuses the rows.
+          keyExtractor={(_deal, index) => String(index)}
           initialNumToRender={6}
           maxToRenderPerBatch={6}
           windowSize={5}

@@ -1,7 +1,9 @@
-import {memo} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {usePalette} from '../../components/usePalette';
 import {cornerRadius, spacingScale} from '../../constants/tokens';
 import {useSettings} from '../../contexts/SettingsContext';
@@ -35,6 +37,15 @@ export const DealRow = memo(function DealRow({
   onDelete,
 }: DealRowProps) {
   const palette = usePalette();
+  // The list reuses this row for another deal, which must not inherit an open swipe.
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isOpenRef = useRef(false);
+  useEffect(() => {
+    if (isOpenRef.current) {
+      swipeableRef.current?.close();
+    }
+  }, [deal.id]);
+
   const summary = summarizeDeal(deal, useSettings());
   const spokenSummary = [
     summary.name,
@@ -46,6 +57,9 @@ export const DealRow = memo(function DealRow({
 
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
+      onSwipeableWillOpen={() => (isOpenRef.current = true)}
+      onSwipeableWillClose={() => (isOpenRef.current = false)}
       overshootRight={false}
       containerStyle={styles.swipeable}
       renderRightActions={(progress, _translation, swipeable) => (

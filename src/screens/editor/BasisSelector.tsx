@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {
   SegmentedControl,
@@ -12,7 +12,7 @@ import {switchBasis} from '../../domain/dealForm/formUpdates';
 type BasisSelectorProps = {
   group: BasisGroup;
   form: DealForm;
-  onChange: (form: DealForm) => void;
+  onChange: (update: (form: DealForm) => DealForm) => void;
 };
 
 const AMOUNT_OPTIONS: SegmentOption<EntryBasis>[] = [
@@ -44,23 +44,30 @@ const NO_INCOME_REFUSAL =
 
 export function BasisSelector({group, form, onChange}: BasisSelectorProps) {
   const {label, options} = SELECTORS[group];
-  const [refusedBasis, setRefusedBasis] = useState<EntryBasis | null>(null);
+  const [requestedBasis, setRequestedBasis] = useState<EntryBasis | null>(null);
+  if (requestedBasis === form[group]) {
+    setRequestedBasis(null);
+  }
   const isRefused =
-    refusedBasis !== null && switchBasis(form, group, refusedBasis) === null;
+    requestedBasis !== null &&
+    switchBasis(form, group, requestedBasis) === null;
   const lacksIncome =
-    refusedBasis === 'percentOfIncome' &&
+    requestedBasis === 'percentOfIncome' &&
     form.entries.vacancyPct.amount === 100;
   const refusal = lacksIncome ? NO_INCOME_REFUSAL : SELECTORS[group].refusal;
   useAnnouncement(isRefused ? refusal : null);
 
-  function selectBasis(basis: EntryBasis) {
-    const nextForm =
-      basis === form[group] ? form : switchBasis(form, group, basis);
-    setRefusedBasis(nextForm === null ? basis : null);
-    if (nextForm !== null) {
-      onChange(nextForm);
-    }
-  }
+  const selectBasis = useCallback(
+    (basis: EntryBasis) => {
+      setRequestedBasis(basis);
+      onChange(current =>
+        basis === current[group]
+          ? current
+          : (switchBasis(current, group, basis) ?? current),
+      );
+    },
+    [group, onChange],
+  );
 
   return (
     <>

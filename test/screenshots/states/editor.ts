@@ -98,6 +98,23 @@ export const EDITOR_STATES: ScreenStates = {
     },
     expectedText: 'Estimate: 45% of income',
   },
+  'estimates-outdated': {
+    async runSteps(app) {
+      await enterNewDeal(app);
+      await app.pressButtons('View results', 'Edit');
+      await app.fillFields({'Average rent': '2100'});
+      await app.getButton('Update operating expenses').scrollIntoViewIfNeeded();
+    },
+    expectedText: 'Estimates are from earlier figures',
+  },
+  'trying-price': {
+    storage: {deals: [buildCaseDeal('Harbor Row')]},
+    async runSteps(app) {
+      await app.openFirstDeal();
+      await app.pressButtons('Try price');
+    },
+    expectedText: "Trying the offer guide's figures",
+  },
   'entry-bases': {
     query: 'deals=1',
     async runSteps(app) {
