@@ -1,11 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  COMPACT_TEXT_MAX_SCALE,
-  MIN_TOUCH_SIZE,
-  spacingScale,
-} from '../constants/tokens';
+import {COMPACT_TEXT_MAX_SCALE, spacingScale} from '../constants/tokens';
 import {AppText} from './AppText';
 import {HeaderBlock} from './HeaderBlock';
 import {HeaderButton} from './HeaderButton';
@@ -21,8 +17,8 @@ type NavigationHeaderProps = {
   children?: ReactNode;
 };
 
-/** The width of two header buttons. */
-const SIDE_WIDTH = 2 * MIN_TOUCH_SIZE;
+/** The room that the widest action needs. */
+const SIDE_WIDTH = 108;
 
 /** The header of a pushed screen. */
 export function NavigationHeader({
@@ -84,7 +80,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacingScale.xs,
+    gap: spacingScale.sm,
   },
   side: {minWidth: spacingScale.xxl, flexDirection: 'row'},
   flexible: {flex: 1},

@@ -63,6 +63,7 @@ test('closes a swiped row when a search gives it to another deal', async ({
   await app.swipeLeft(app.getDealRows('Alder Flats'));
 
   await app.fillFields({'Search deals': 'Harbor Row'});
+  await expect(app.getDealRows()).toHaveCount(1);
 
   await expect
     .poll(async () =>

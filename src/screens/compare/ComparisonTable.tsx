@@ -18,7 +18,7 @@ import {buildComparisonTable} from '../../utils/comparisonTable';
 import {useRootNavigation} from '../common/useRootNavigation';
 import {ComparisonColumn} from './ComparisonColumn';
 import {ComparisonValue} from './ComparisonValue';
-import {useComparisonLayout} from './useComparisonLayout';
+import {CELL_PADDING, useComparisonLayout} from './useComparisonLayout';
 
 type ComparisonTableProps = {deals: readonly Deal[]};
 
@@ -125,5 +125,9 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row'},
   corner: {justifyContent: 'center'},
-  name: {minHeight: 56, paddingHorizontal: 7, paddingVertical: spacingScale.sm},
+  name: {
+    minHeight: 56,
+    paddingHorizontal: CELL_PADDING,
+    paddingVertical: spacingScale.sm,
+  },
 });

@@ -3,6 +3,7 @@ import {AppText} from '../../components/AppText';
 import {usePalette} from '../../components/usePalette';
 import {spacingScale, textStyles} from '../../constants/tokens';
 import type {ComparisonCell} from '../../utils/comparisonTable';
+import {CELL_PADDING} from './useComparisonLayout';
 
 type ComparisonValueProps = {
   cell: ComparisonCell;
@@ -47,8 +48,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 28,
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: CELL_PADDING,
     borderRadius: spacingScale.sm,
   },
-  note: {paddingHorizontal: 7},
+  note: {paddingHorizontal: CELL_PADDING},
 });

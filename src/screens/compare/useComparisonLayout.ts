@@ -2,7 +2,9 @@ import {useLayoutMetrics} from '../../components/useLayoutMetrics';
 import {spacingScale} from '../../constants/tokens';
 import type {ComparisonGroup, ComparisonRow} from '../../utils/comparisonTable';
 
-const LABEL_WIDTH = 112;
+const LABEL_WIDTH = 110;
+/** The padding on each side of a cell's text. */
+export const CELL_PADDING = 7;
 const MIN_COLUMN_WIDTH = 70;
 /** A note needs a wider column, in which it takes up to three more lines. */
 const MIN_COLUMN_WIDTH_WITH_NOTE = 104;
@@ -36,7 +38,7 @@ export function useComparisonLayout(
     noteRowLabels.length > 0 ? MIN_COLUMN_WIDTH_WITH_NOTE : MIN_COLUMN_WIDTH;
   const minColumnWidth = Math.max(
     minWidth * tableScale,
-    estimateTextWidth(words, 'table') + spacingScale.lg,
+    estimateTextWidth(words, 'table') + 2 * CELL_PADDING,
   );
 
   return {

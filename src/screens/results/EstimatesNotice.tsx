@@ -28,7 +28,7 @@ export function EstimatesNotice({
   const isOutdated =
     findOutdatedEstimates({inputs, estimatedInputs: estimatedKeys}).length > 0;
   if (isOutdated) {
-    lines.push('Estimated from earlier figures, not the ones above.');
+    lines.push('Estimated from earlier figures');
   }
   return (
     <NoticeCard

@@ -43,7 +43,7 @@ export function SensitivityCard({analysis}: SensitivityCardProps) {
     <SectionCard title="IRR sensitivity">
       <WideTable
         labelWidth={estimateTextWidth(exitCaps, 'tableCaption') + 1}
-        minContentWidth={columnWidth * rentGrowths.length}
+        minContentWidth={columnWidth * rentGrowths.length - CELL_GAP}
         labelColumn={['Exit\ncap', ...exitCaps].map(label => (
           <View key={label} style={rowStyle}>
             <AppText variant="tableCaption" color="secondaryText">
