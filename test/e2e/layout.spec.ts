@@ -14,6 +14,10 @@ const EXTREME_STATE_IDS = Object.keys(SCREEN_STATES).filter(stateId =>
 const VARIANTS = {
   'at 320 points': {viewport: {width: 320, height: 568}},
   'at 200% text size': {fontScale: 2},
+  'at 320 points and 200% text size': {
+    viewport: {width: 320, height: 568},
+    fontScale: 2,
+  },
 };
 
 for (const [variantName, options] of Object.entries(VARIANTS)) {

@@ -1,6 +1,7 @@
 import {Fragment, memo} from 'react';
-import {AppText} from '../../components/AppText';
+import {FigureText} from '../../components/FigureText';
 import {InsetNote} from '../../components/InsetNote';
+import {spacingScale} from '../../constants/tokens';
 import type {InputSectionTitle} from '../../domain/inputFields';
 import type {DealAnalysis} from '../../domain/underwriting/dealAnalysis';
 import {EMPTY_FIGURE, formatCapRate, formatMoney} from '../../utils/formatters';
@@ -69,11 +70,11 @@ export const DerivedFigures = memo(function DerivedFigures({
         <Fragment key={label}>
           {index > 0 && ' · '}
           {label}{' '}
-          <AppText variant="label" weight="semiBold">
+          <FigureText inset={spacingScale.xl} variant="label" weight="semiBold">
             {analysis
               ? bindMinusSigns(format(analysis, currencySymbol))
               : EMPTY_FIGURE}
-          </AppText>
+          </FigureText>
         </Fragment>
       ))}
     </InsetNote>

@@ -3,6 +3,7 @@ import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Divider} from '../../components/Divider';
+import {FigureText} from '../../components/FigureText';
 import {SectionTitle} from '../../components/SectionTitle';
 import {usePalette} from '../../components/usePalette';
 import type {MetricKey} from '../../constants/metrics';
@@ -36,9 +37,9 @@ export function MetricExplanationSheet({
         <AppText>{metric.formula}</AppText>
         <Divider style={styles.divider} />
         <SectionTitle>This deal</SectionTitle>
-        <AppText weight="semiBold">
+        <FigureText weight="semiBold">
           {bindMinusSigns(metric.filledFormula)}
-        </AppText>
+        </FigureText>
         {metric.note && (
           <AppText variant="label" color="caution">
             {metric.note}

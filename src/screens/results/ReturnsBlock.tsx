@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Divider} from '../../components/Divider';
+import {FigureText} from '../../components/FigureText';
 import {TouchTarget} from '../../components/TouchTarget';
 import {usePalette} from '../../components/usePalette';
 import {SECONDARY_RETURN_KEYS, type MetricKey} from '../../constants/metrics';
@@ -73,13 +74,13 @@ export function ReturnsBlock({analysis, onExplain}: ReturnsBlockProps) {
             </AppText>
           )}
         </TouchTarget>
-        <AppText variant="label" color="headerSecondaryText">
+        <FigureText variant="label" color="headerSecondaryText">
           {joinFacts([
             formatMoney(inputs.price, currencySymbol),
             formatCount(inputs.units, 'unit'),
             `${inputs.holdYears}-year hold`,
           ])}
-        </AppText>
+        </FigureText>
       </View>
       <Divider color="headerControl" />
       <ExplainedMetrics
